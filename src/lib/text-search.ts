@@ -1,0 +1,26 @@
+const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+/** Keeps the items whose text contains every word of `query`, ignoring case and accents. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): readonly Item[] {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return items;
+  return items.filter((item) => {
+    const text = normalizeText(getText(item));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return [...items].sort((left, right) => nameCollator.compare(left.name, right.name));
+}
