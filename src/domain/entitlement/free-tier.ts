@@ -1,0 +1,29 @@
+import { FREE_RECIPE_LIMIT, FREE_REMINDER_LIMIT } from '@/constants/limits';
+
+import { DomainError } from '../errors';
+import type { Tables } from '../tables';
+
+export type FreeLimit = 'recipe_limit' | 'reminder_limit';
+
+function getUsage(tables: Tables, freeLimit: FreeLimit) {
+  return freeLimit === 'recipe_limit'
+    ? {
+        activeCount: tables.recipes.filter((recipe) => !recipe.archived).length,
+        limit: FREE_RECIPE_LIMIT,
+      }
+    : {
+        activeCount: tables.reminders.filter((reminder) => !reminder.done).length,
+        limit: FREE_REMINDER_LIMIT,
+      };
+}
+
+export function isFreeLimitReached(tables: Tables, freeLimit: FreeLimit): boolean {
+  const { activeCount, limit } = getUsage(tables, freeLimit);
+  return !tables.entitlement.isPro && activeCount >= limit;
+}
+
+export function assertBelowFreeLimit(tables: Tables, freeLimit: FreeLimit): void {
+  if (isFreeLimitReached(tables, freeLimit)) {
+    throw new DomainError(freeLimit, 'Free-tier limit reached', getUsage(tables, freeLimit));
+  }
+}

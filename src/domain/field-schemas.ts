@@ -1,0 +1,29 @@
+import * as z from 'zod/mini';
+
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, RANGES, type NumericRange } from '@/constants/limits';
+
+export function createNumberSchema({ min, max }: NumericRange) {
+  return z.number().check(z.gte(min), z.lte(max));
+}
+
+export function createIntegerSchema({ min, max }: NumericRange) {
+  return z.int().check(z.gte(min), z.lte(max));
+}
+
+export function createTextSchema(maxLength: number) {
+  return z.string().check(z.minLength(1), z.maxLength(maxLength));
+}
+
+export const idSchema = createTextSchema(64);
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
+export const noteSchema = z.optional(z.string().check(z.maxLength(MAX_NOTE_LENGTH)));
+export const dateSchema = z.iso.date();
+export const localDateTimeSchema = z.iso
+  .datetime({ local: true, precision: -1 })
+  .check(z.length(16));
+export const amountSchema = createIntegerSchema(RANGES.amount);
+export const candleCountSchema = createIntegerSchema(RANGES.candleCount);
+/** A computed total, which can exceed the limit for a typed amount. */
+export const computedAmountSchema = z.int().check(z.gte(0));
+/** Unrounded minor units per stock unit. */
+export const unitCostSchema = z.number().check(z.gte(0));

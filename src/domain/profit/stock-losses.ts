@@ -1,0 +1,22 @@
+import { filterByPeriod, type Period } from '@/lib/calendar';
+
+import { listWriteOffs } from '../batches/queries';
+import type { RecordTables } from '../tables';
+
+/** Lists write-offs at batch unit cost and negative adjustments at their replayed value. */
+export function listStockLosses(tables: RecordTables, period: Period) {
+  const adjustments = tables.movements.filter(
+    ({ type, quantity }) => type === 'adjustment' && quantity < 0,
+  );
+  return [
+    ...filterByPeriod(listWriteOffs(tables), period),
+    ...filterByPeriod(adjustments, period).map((movement) => ({
+      id: movement.id,
+      date: movement.date,
+      cost: movement.totalCost ?? 0,
+      movement,
+    })),
+  ];
+}
+
+export type StockLoss = ReturnType<typeof listStockLosses>[number];
