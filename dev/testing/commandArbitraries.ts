@@ -1,0 +1,161 @@
+import fc from 'fast-check';
+
+import * as domain from '@/domain';
+
+const createIdArbitrary = (prefix, count = 3) =>
+  fc.nat(count - 1).map((index) => `${prefix}-${index}`);
+const createHundredthsArbitrary = (min, max) =>
+  fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
+const createOptionalArbitrary = (arbitrary) => fc.option(arbitrary, { nil: undefined });
+
+export const MATERIALS = [
+  { id: 'wax', category: 'wax', unit: 'g' },
+  { id: 'coconut', category: 'wax', unit: 'g' },
+  { id: 'oil', category: 'fragrance', unit: 'ml' },
+  { id: 'jar', category: 'vessel', unit: 'pcs' },
+  { id: 'spare', category: 'other', unit: 'pcs' },
+];
+
+const materialId = fc.constantFrom(...MATERIALS.map(({ id }) => id));
+const [movementId, saleId, expenseId, reminderId] = ['movement', 'sale', 'expense', 'reminder'].map(
+  (prefix) => createIdArbitrary(prefix, 4),
+);
+const [recipeId, batchId, writeOffId] = ['recipe', 'batch', 'write-off'].map((prefix) =>
+  createIdArbitrary(prefix),
+);
+const date = fc.constantFrom('2027-01-01', '2027-01-31', '2027-02-28', '2027-06-15', '2027-12-31');
+const amount = fc.integer({ min: 0, max: 20_000 });
+const quantity = createHundredthsArbitrary(0, 5000);
+const count = fc.integer({ min: 0, max: 14 });
+const smallCount = fc.integer({ min: 1, max: 6 });
+const repeat = fc.constantFrom(...domain.REPEAT_VALUES);
+const category = fc.constantFrom(...domain.EXPENSE_CATEGORY_VALUES);
+const purchase = { id: movementId, materialId, quantity, totalCost: amount, date };
+const plan = { id: batchId, recipeId, plannedCount: count, pourDate: date, cureDays: count };
+const pour = {
+  id: batchId,
+  actualCount: count,
+  wasteG: createHundredthsArbitrary(0, 90),
+  pourDate: date,
+};
+
+/** Input fields per command name. Ids come from small pools so that commands collide. */
+const COMMAND_FIELDS = {
+  setMaterialArchived: { id: materialId, archived: fc.boolean() },
+  removeMaterial: { id: materialId },
+  savePurchase: purchase,
+  saveSupplierOrder: {
+    date,
+    shippingAndTax: amount,
+    lines: fc.array(fc.record({ ...purchase, id: fc.uuid() }), { minLength: 1, maxLength: 3 }),
+  },
+  saveAdjustment: {
+    id: movementId,
+    materialId,
+    date,
+    quantity: createHundredthsArbitrary(-3000, 500),
+    reason: fc.constantFrom(...domain.ADJUSTMENT_REASONS),
+  },
+  saveStockCount: { id: movementId, materialId, date, countedQuantity: quantity },
+  removeMovement: { id: movementId },
+  saveRecipe: {
+    id: recipeId,
+    name: fc.constant('Recipe'),
+    fillWeightG: createHundredthsArbitrary(1, 400),
+    fragranceLoadPct: createHundredthsArbitrary(0, 16),
+    fragranceMaterialId: createOptionalArbitrary(fc.constant('oil')),
+    vesselMaterialId: createOptionalArbitrary(fc.constant('jar')),
+    waxes: fc.integer({ min: 1, max: 999 }).map((tenths) => [
+      { materialId: 'wax', percent: tenths / 10 },
+      { materialId: 'coconut', percent: (1000 - tenths) / 10 },
+    ]),
+    extras: fc.array(fc.record({ materialId, qtyPerUnit: createHundredthsArbitrary(0, 3) }), {
+      maxLength: 2,
+    }),
+  },
+  setRecipeArchived: { id: recipeId, archived: fc.boolean() },
+  removeRecipe: { id: recipeId },
+  planBatch: plan,
+  planAndPourBatch: plan,
+  pourBatch: pour,
+  correctPour: pour,
+  saveOpeningStockBatch: { id: batchId, recipeId, count, unitCost: amount, date },
+  markBatchCured: { id: batchId },
+  cancelBatch: { id: batchId },
+  saveBatchReview: { id: batchId, rating: smallCount, resultNotes: fc.string() },
+  recalculateBatchCost: { id: batchId },
+  saveWriteOff: {
+    id: writeOffId,
+    batchId,
+    date,
+    quantity: smallCount,
+    reason: fc.constantFrom(...domain.WRITE_OFF_REASONS),
+  },
+  removeWriteOff: { id: writeOffId, batchId },
+  saveSale: {
+    id: saleId,
+    date,
+    fees: amount,
+    channel: fc.constantFrom(...domain.SALE_CHANNELS),
+    lines: fc.array(fc.record({ id: fc.uuid(), batchId, qty: smallCount, unitPrice: amount }), {
+      minLength: 1,
+      maxLength: 3,
+    }),
+  },
+  removeSale: { id: saleId },
+  saveExpense: { id: expenseId, date, category, amount, repeat, note: fc.string() },
+  saveExpenseSeries: {
+    seriesId: expenseId,
+    nextDate: date,
+    category,
+    amount,
+    frequency: fc.constantFrom('weekly', 'monthly'),
+  },
+  stopExpenseSeries: { seriesId: expenseId },
+  removeExpense: { id: expenseId },
+  saveReminder: {
+    id: reminderId,
+    title: fc.constant('Reminder'),
+    fireAt: date.map((value) => `${value}T09:00`),
+    repeat,
+    kind: createOptionalArbitrary(fc.constant('cure_ready')),
+    batchId: createOptionalArbitrary(batchId),
+    materialId: createOptionalArbitrary(materialId),
+  },
+  completeReminder: { id: reminderId },
+  endReminder: { id: reminderId },
+  reopenReminder: { id: reminderId },
+  snoozeReminder: { id: reminderId, interval: fc.constantFrom('hour', 'day', 'week') },
+  removeReminder: { id: reminderId },
+  applyDueEvents: {},
+  saveSettings: {
+    currencySymbol: fc.constantFrom('€', '1'),
+    weightDisplay: fc.constant('oz'),
+    defaultCureDays: count,
+  },
+  saveEntitlement: { isPro: fc.boolean() },
+};
+
+const INPUT_ARBITRARIES = {
+  ...Object.fromEntries(
+    Object.entries(COMMAND_FIELDS).map(([name, fields]) => [name, fc.record(fields)]),
+  ),
+  saveMaterial: fc
+    .tuple(fc.constantFrom(...MATERIALS), quantity, createHundredthsArbitrary(0.5, 1.5))
+    .map(([material, reorderLevel, densityGPerMl]) => ({
+      ...material,
+      name: material.id,
+      reorderLevel,
+      densityGPerMl,
+    })),
+};
+const WEIGHTS = { saveSale: 6, savePurchase: 4, planAndPourBatch: 2, recalculateBatchCost: 2 };
+
+export const COMMAND_NAMES = Object.keys(INPUT_ARBITRARIES);
+
+export const commandArbitrary = fc.oneof(
+  ...Object.entries(INPUT_ARBITRARIES).map(([name, input]) => ({
+    weight: WEIGHTS[name] ?? 1,
+    arbitrary: fc.record({ name: fc.constant(name), input }),
+  })),
+);

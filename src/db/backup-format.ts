@@ -1,0 +1,103 @@
+import * as z from 'zod/mini';
+
+import { MAX_BACKUP_BYTES } from '@/constants/limits';
+import {
+  findIntegrityViolation,
+  RECORD_TABLE_NAMES,
+  type BusinessTables,
+  type IntegrityViolation,
+} from '@/domain';
+import { parseJson } from '@/lib/json';
+import type { PickedFile } from '@/services/types';
+
+import { findSchemaViolation, FORMAT_VERSION, type SchemaViolation } from './table-validation';
+
+const FORMAT_NAME = 'pourbook-backup';
+const BACKUP_TABLE_NAMES = [...RECORD_TABLE_NAMES, 'settings'] as const;
+
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.int().check(z.gte(1)),
+});
+const bodySchema = z.object({
+  createdAt: z.iso.datetime({ offset: true }),
+  tables: z.record(z.string(), z.unknown()),
+});
+
+export interface Backup {
+  createdAt: string;
+  tables: BusinessTables;
+}
+
+export type BackupErrorCode =
+  | 'oversized'
+  | 'empty'
+  | 'truncated'
+  | 'foreign'
+  | 'newer_format'
+  | 'invalid_value'
+  | IntegrityViolation['code'];
+
+export class BackupError extends Error {
+  override readonly name = 'BackupError';
+  readonly code: BackupErrorCode;
+  readonly location: Partial<SchemaViolation>;
+
+  constructor(code: BackupErrorCode, location: Partial<SchemaViolation> = {}) {
+    super(`Backup rejected (code=${code}, location=${JSON.stringify(location)})`);
+    this.code = code;
+    this.location = location;
+  }
+}
+
+function selectBackupTables(tables: Partial<Record<keyof BusinessTables, unknown>>) {
+  return Object.fromEntries(
+    BACKUP_TABLE_NAMES.map((name) => [name, tables[name]]),
+  ) as BusinessTables;
+}
+
+/** `revision` is given for the snapshot only. */
+export function serializeBackup(
+  tables: BusinessTables,
+  createdAt: Date,
+  revision?: number,
+): string {
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    formatVersion: FORMAT_VERSION,
+    createdAt: createdAt.toISOString(),
+    revision,
+    tables: selectBackupTables(tables),
+  });
+}
+
+/** Validates the whole text, including references and stored totals, or throws BackupError. */
+export function parseBackup(text: string): Backup {
+  const trimmed = text.trim();
+  if (trimmed === '') throw new BackupError('empty');
+  const json = parseJson(trimmed);
+  if (json === undefined && trimmed.includes(`"${FORMAT_NAME}"`))
+    throw new BackupError('truncated');
+
+  const header = headerSchema.safeParse(json);
+  if (!header.success) throw new BackupError('foreign');
+  if (header.data.formatVersion > FORMAT_VERSION) throw new BackupError('newer_format');
+
+  const body = bodySchema.safeParse(json);
+  if (!body.success)
+    throw new BackupError('invalid_value', { field: body.error.issues[0]?.path.join('.') });
+  for (const tableName of BACKUP_TABLE_NAMES) {
+    const violation = findSchemaViolation(tableName, body.data.tables[tableName]);
+    if (violation) throw new BackupError('invalid_value', violation);
+  }
+  const tables = selectBackupTables(body.data.tables);
+  const violation = findIntegrityViolation(tables);
+  if (violation) throw new BackupError(violation.code, violation);
+  return { createdAt: body.data.createdAt, tables };
+}
+
+/** Rejects an oversized file before reading it. */
+export async function readBackupFile(file: PickedFile): Promise<Backup> {
+  if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError('oversized');
+  return parseBackup(await file.readText());
+}

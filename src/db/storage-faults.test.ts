@@ -1,0 +1,137 @@
+import * as domain from '@/domain';
+
+import { createDevice, FAULT_MODES } from '../../dev/testing/device';
+import {
+  createPouredLedger,
+  createRecipeLedger,
+  createSaleInput,
+  DATE,
+} from '../../dev/testing/ledger';
+
+const EXPENSE = { id: 'later', date: DATE, category: 'other', amount: 1 };
+const OPERATIONS = {
+  pour: (store) =>
+    store.executeCommand(
+      (tables, input, context) =>
+        domain.pourBatch(tables, input, { ...context, generateId: () => 'use' }),
+      { id: 'planned', actualCount: 5, wasteG: 0, pourDate: DATE },
+    ),
+  sale: (store) =>
+    store.executeCommand(domain.saveSale, createSaleInput('sale', [['batch', 2, 1500]])),
+  restore: (store) => store.replaceRecords(createRecipeLedger().tables),
+  'delete all': (store) => store.eraseRecords(),
+};
+
+const checkedContents = new Set();
+
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
+/** Returns storage whose replica `staleId`, if given, is complete but one revision behind. */
+async function createInitialContents(staleId) {
+  const device = createDevice();
+  const store = device.openStore();
+  store.replaceRecords(createPouredLedger().tables);
+  await store.saveSnapshot();
+  const earlierContents = createDevice(device.contents).contents;
+  store.executeCommand(domain.planBatch, {
+    id: 'planned',
+    recipeId: 'recipe',
+    plannedCount: 5,
+    pourDate: DATE,
+    cureDays: 0,
+  });
+  return staleId ? { ...device.contents, [staleId]: earlierContents[staleId] } : device.contents;
+}
+
+async function tryOperation(operation) {
+  try {
+    await operation();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function readTables(contents) {
+  const { tables, recoveryReason } = createDevice(contents).openStore().state.getState();
+  expect(recoveryReason).toBeUndefined();
+  return JSON.stringify(tables);
+}
+
+/** Interrupts the launch that follows a fault at each storage call, in each mode. */
+async function assertLaunchPreservesTables(contents, expectedTables) {
+  // Many faults leave identical contents, which need one check.
+  if (checkedContents.has(JSON.stringify(contents))) return;
+  checkedContents.add(JSON.stringify(contents));
+  for (const mode of FAULT_MODES) {
+    for (let callIndex = 0; ; callIndex += 1) {
+      const device = createDevice(contents);
+      device.injectFault(mode, callIndex);
+      await tryOperation(() => device.openStore().verifyStorage());
+      expect(readTables(device.contents)).toBe(expectedTables);
+      if (device.hasFaulted) continue;
+      expect(readTables({ 'records-a': device.contents['records-a'] })).toBe(expectedTables);
+      expect(readTables({ 'records-b': device.contents['records-b'] })).toBe(expectedTables);
+      break;
+    }
+  }
+}
+
+describe.each([undefined, 'records-a', 'records-b'])('with stale replica %s', (staleId) => {
+  describe.each(Object.keys(OPERATIONS))('%s', (operationName) => {
+    test.each(FAULT_MODES)('is atomic under %s at each storage call', async (mode) => {
+      const contents = await createInitialContents(staleId);
+      const reference = createDevice(contents);
+      await OPERATIONS[operationName](reference.openStore());
+      const [before, after] = [readTables(contents), readTables(reference.contents)];
+      expect(after).not.toBe(before);
+
+      let callIndex = 0;
+      for (; ; callIndex += 1) {
+        const device = createDevice(contents);
+        const store = device.openStore();
+        device.injectFault(mode, callIndex);
+        const hasSucceeded = await tryOperation(() => OPERATIONS[operationName](store));
+        if (!device.hasFaulted) break;
+
+        const reopened = readTables(device.contents);
+        expect([before, after]).toContain(reopened);
+        await assertLaunchPreservesTables(device.contents, reopened);
+        if (operationName === 'delete all' && reopened === after)
+          expect(device.contents.snapshot).toEqual({});
+        if (device.isStopped) continue;
+
+        // Deleting also reports failure when the records are gone and only the overwrite failed.
+        if (hasSucceeded || operationName !== 'delete all')
+          expect(reopened).toBe(hasSucceeded ? after : before);
+        store.executeCommand(domain.saveExpense, EXPENSE);
+        expect(JSON.parse(readTables(device.contents))).toEqual({
+          ...JSON.parse(reopened),
+          expenses: [EXPENSE],
+        });
+      }
+      expect(callIndex).toBeGreaterThan(8);
+    });
+  });
+});
+
+test.each(FAULT_MODES)(
+  'the first launch opens empty after %s at each storage call',
+  async (mode) => {
+    for (let callIndex = 0; ; callIndex += 1) {
+      const device = createDevice();
+      device.injectFault(mode, callIndex);
+      await tryOperation(() => device.openStore().verifyStorage());
+      await assertLaunchPreservesTables(
+        device.contents,
+        JSON.stringify(domain.createEmptyTables()),
+      );
+      if (device.hasFaulted) continue;
+      expect([
+        device.contents['records-a'].revision,
+        device.contents['records-b'].revision,
+      ]).toEqual(['1:1', '1:1']);
+      break;
+    }
+  },
+);

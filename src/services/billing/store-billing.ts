@@ -1,0 +1,97 @@
+import * as z from 'zod/mini';
+
+import { PRO_PRODUCT_ID, STORE_TIMEOUT_MS } from '@/constants/billing';
+import type { Entitlement } from '@/domain';
+import { logFailure } from '@/lib/logging';
+import { rejectAfterTimeout } from '@/lib/timeout';
+
+import type { Billing, Clock } from '../types';
+
+interface NativePurchase {
+  productId: string;
+  token: string;
+  state: 'purchased' | 'pending' | 'unverified';
+  isAcknowledged: boolean;
+}
+
+/** The interface of `modules/store-billing`. Store errors arrive as rejections. */
+export interface StoreBillingModule {
+  fetchProduct(productId: string): Promise<unknown>;
+  queryPurchases(): Promise<NativePurchase[]>;
+  launchPurchase(
+    productId: string,
+  ): Promise<{
+    status: 'completed' | 'pending' | 'cancelled' | 'ownership_changed';
+    purchases: NativePurchase[];
+  }>;
+  acknowledgePurchase(token: string): Promise<void>;
+  /** Can show the store's sign-in sheet. */
+  synchronizePurchases(): Promise<void>;
+  addListener(eventName: 'onPurchasesChange', listener: () => void): { remove(): void };
+}
+
+const storeProductSchema = z.object({
+  productId: z.string(),
+  displayName: z.string(),
+  displayPrice: z.string(),
+  billingPeriod: z.string().check(z.regex(/^P\d+[DWMY]$/)),
+});
+
+/** `nativeModule` is null in a build that lacks the module; the store is then unavailable. */
+export function createStoreBilling(nativeModule: StoreBillingModule | null, clock: Clock): Billing {
+  function getModule(): StoreBillingModule {
+    if (!nativeModule) throw new Error('Native module StoreBilling is not linked');
+    return nativeModule;
+  }
+
+  function hasProPurchase(purchases: NativePurchase[], state: NativePurchase['state']): boolean {
+    return purchases.some(
+      (purchase) => purchase.productId === PRO_PRODUCT_ID && purchase.state === state,
+    );
+  }
+
+  function processPurchases(purchases: NativePurchase[]): Entitlement {
+    // Google Play refunds a purchase left unacknowledged for three days. Each query retries.
+    for (const { state, isAcknowledged, token } of purchases) {
+      if (state !== 'purchased' || isAcknowledged) continue;
+      getModule()
+        .acknowledgePurchase(token)
+        .catch((error: unknown) => logFailure('acknowledgePurchase', error));
+    }
+    const isPro = hasProPurchase(purchases, 'purchased');
+    return {
+      isPro,
+      productId: isPro ? PRO_PRODUCT_ID : undefined,
+      lastCheckedAt: clock.getNow().toISOString(),
+    };
+  }
+
+  const queryPurchases = () => rejectAfterTimeout(getModule().queryPurchases(), STORE_TIMEOUT_MS);
+  const getStatus = async () => processPurchases(await queryPurchases());
+
+  return {
+    getStatus,
+
+    fetchStoreProduct: async (productId) =>
+      storeProductSchema.parse(await getModule().fetchProduct(productId)),
+
+    async purchase(productId) {
+      const { status, purchases: reported } = await getModule().launchPurchase(productId);
+      if (status === 'cancelled' || status === 'pending') return { outcome: status };
+      const purchases = status === 'ownership_changed' ? await queryPurchases() : reported;
+      const entitlement = processPurchases(purchases);
+      if (entitlement.isPro) return { outcome: 'purchased', entitlement };
+      return { outcome: hasProPurchase(purchases, 'pending') ? 'pending' : 'unavailable' };
+    },
+
+    async restore() {
+      await getModule().synchronizePurchases();
+      return getStatus();
+    },
+
+    subscribeToChanges(listener) {
+      const subscription = nativeModule?.addListener('onPurchasesChange', listener);
+      return () => subscription?.remove();
+    },
+  };
+}

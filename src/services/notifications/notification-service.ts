@@ -1,0 +1,94 @@
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { NotificationRequest } from '@/domain';
+
+import type { NotificationService } from '../types';
+
+const CHANNEL_ID = 'reminders';
+
+/** Android 13 shows its permission prompt only after a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function createTriggerInput({
+  trigger,
+  timestamp,
+}: NotificationRequest): Notifications.SchedulableNotificationTriggerInput {
+  const { DATE, WEEKLY, MONTHLY } = Notifications.SchedulableTriggerInputTypes;
+  switch (trigger.type) {
+    case 'date':
+      return { type: DATE, date: timestamp };
+    case 'weekly':
+      return { ...trigger, type: WEEKLY };
+    case 'monthly':
+      return { ...trigger, type: MONTHLY };
+  }
+}
+
+export function createNotificationService(): NotificationService {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    async getPermission() {
+      // `status` is not used: Android 13 reports "denied" before the first prompt.
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) return 'granted';
+      return canAskAgain ? 'requestable' : 'denied';
+    },
+
+    async requestPermission() {
+      await createChannel();
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    },
+
+    async listScheduledIdentifiers() {
+      return (await Notifications.getAllScheduledNotificationsAsync()).map(
+        ({ identifier }) => identifier,
+      );
+    },
+
+    async scheduleRequest(request) {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: request.identifier,
+        content: { title: request.title, sound: true, data: { reminderId: request.reminderId } },
+        trigger: { ...createTriggerInput(request), channelId: CHANNEL_ID },
+      });
+    },
+
+    cancelRequest: (identifier) => Notifications.cancelScheduledNotificationAsync(identifier),
+
+    async clearNotifications() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+
+    subscribeToTaps(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null) {
+        const reminderId = response?.notification.request.content.data?.reminderId;
+        if (typeof reminderId !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        listener(reminderId);
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      handleResponse(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+
+    openSystemSettings: openSettings,
+  };
+}
