@@ -6,5 +6,5 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   platforms: ['web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
+  web: { bundler: 'metro', output: 'single', favicon: require.resolve('../assets/favicon.png') },
 };

@@ -44,7 +44,7 @@ export function createSampleBusiness(now: Date): domain.Tables {
     {
       id: 'planned-batch',
       recipeId: 'fig-jar',
-      plannedCount: 36,
+      plannedCount: 24,
       pourDate: getDate(3),
       cureDays: 14,
     },

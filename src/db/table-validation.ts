@@ -9,6 +9,7 @@ import {
   type TableName,
   type Tables,
 } from '@/domain';
+import { selectChangedItems } from '@/lib/collections';
 
 /** The version of the table schemas, shared by the replicas, the snapshot and backup files. */
 export const FORMAT_VERSION = 1;
@@ -45,19 +46,13 @@ export function findSchemaViolation(
     : { tableName, field: path.join('.') };
 }
 
-/** Compares by identity at the same index, and at the index that an insertion or removal implies. */
-function selectChangedRows(previous: readonly unknown[], next: readonly unknown[]): unknown[] {
-  const offset = previous.length - next.length;
-  return next.filter((row, index) => row !== previous[index] && row !== previous[index + offset]);
-}
-
 /** Guarantees that a commit contains nothing that the next load would reject. */
 export function assertValidChanges(previous: Tables, next: Tables): void {
   for (const tableName of listChangedTableNames(previous, next)) {
     const [previousTable, nextTable] = [previous[tableName], next[tableName]];
     const changes =
       Array.isArray(previousTable) && Array.isArray(nextTable)
-        ? selectChangedRows(previousTable, nextTable)
+        ? selectChangedItems<unknown>(previousTable, nextTable)
         : nextTable;
     const violation = findSchemaViolation(tableName, changes);
     if (violation)

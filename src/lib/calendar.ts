@@ -86,3 +86,8 @@ export function filterByPeriod<Row extends { date: IsoDate }>(
 export function formatDate(value: string, template = 'D MMM YYYY'): string {
   return dayjs(value).format(template);
 }
+
+/** Includes seconds, because iOS refuses to create a file whose name exists. */
+export function formatFileTimestamp(instant: Date): string {
+  return dayjs(instant).format('YYYY-MM-DD-HHmmss');
+}

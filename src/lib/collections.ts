@@ -38,3 +38,14 @@ export function upsertById<Item extends { id: string }>(
   const index = items.findLastIndex(({ id }) => id === item.id);
   return items.toSpliced(index < 0 ? items.length : index, 1, item);
 }
+
+/**
+ * Returns a superset of the items of `next` that are not in `previous`. Compares by identity at the
+ * same index, and at the index that an insertion or removal implies.
+ */
+export function selectChangedItems<Item>(previous: readonly Item[], next: readonly Item[]): Item[] {
+  const offset = previous.length - next.length;
+  return next.filter(
+    (item, index) => item !== previous[index] && item !== previous[index + offset],
+  );
+}

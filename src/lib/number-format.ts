@@ -91,7 +91,8 @@ export function createNumberFormatter(options: FormatOptions) {
     formatBulkCost,
     formatNumber: (value: number) => (value < 0 ? '−' : '') + formatMagnitude(value, 0, 3),
     // Editor text omits grouping separators, which would be ambiguous after a partial edit.
-    formatNumberInput: (value: number) => formatMagnitude(value, 0, 3, ''),
+    formatNumberInput: (value: number, minDecimals = 0) =>
+      formatMagnitude(value, minDecimals, 3, ''),
     formatAmountInput: (amount: MinorUnits | undefined) =>
       amount === undefined ? '' : formatMagnitude(convertToMajorUnits(amount), 2, 2, ''),
     formatQuantityInput: (quantity: number, unit: InputUnit) => formatConverted(quantity, unit, ''),

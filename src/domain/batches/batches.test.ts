@@ -135,10 +135,10 @@ describe('recalculation', () => {
     ledger.addPurchase('wax', 5000, 6500, 'purchase');
     const afterEdit = ledger.tables;
     ledger.addPurchase('wax', 1000, 9000);
-    expect(domain.listCostChanges(beforeEdit, afterEdit, ['wax'])).toMatchObject([
+    expect(domain.listCostChanges(beforeEdit, afterEdit)).toMatchObject([
       { batch: { unitCost: 450 }, unitCost: 260 },
     ]);
-    expect(domain.listCostChanges(afterEdit, ledger.tables, ['wax'])).toEqual([]);
+    expect(domain.listCostChanges(afterEdit, ledger.tables)).toEqual([]);
     expect(domain.findCostChange(ledger.tables, ledger.getRow('batches', 'batch')).unitCost).toBe(
       260,
     );

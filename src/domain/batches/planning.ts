@@ -1,4 +1,4 @@
-import { sortByKey } from '@/lib/collections';
+import { sortByKey, sumBy } from '@/lib/collections';
 import {
   addQuantities,
   roundQuantity,
@@ -49,6 +49,19 @@ export function calculateReservedStock(
   return reserved;
 }
 
+/** Returns the weight of a wax or fragrance need that is stocked in ml. */
+function findPourWeight(
+  recipe: Formula,
+  { id, densityGPerMl }: Material,
+  quantity: number,
+): Grams | undefined {
+  const isWeighed =
+    recipe.fragranceMaterialId === id || recipe.waxes.some(({ materialId }) => materialId === id);
+  return isWeighed && densityGPerMl
+    ? roundQuantity(toDecimal(quantity).times(densityGPerMl))
+    : undefined;
+}
+
 /** Prices a pour at the current averages and compares each need with stock. */
 export function previewPour(
   tables: RecordTables,
@@ -63,6 +76,7 @@ export function previewPour(
     return {
       material,
       quantity,
+      weightG: findPourWeight(input.recipe, material, quantity),
       shortage: Math.max(deficit, 0),
       shortageWithPlans: Math.max(addQuantities(deficit, reservedStock.get(materialId) ?? 0), 0),
     };
@@ -94,6 +108,10 @@ export function findProductionLimit(
 
 export function calculateMaxProducibleCount(tables: RecordTables, recipe: Formula): number {
   return findProductionLimit(tables, recipe)?.count ?? 0;
+}
+
+export function calculateRestockTotal(items: readonly RestockItem[]): MinorUnits {
+  return sumBy(items, (item) => item.estimatedCost ?? 0);
 }
 
 /** Lists materials that are low, or would be after the planned batches. */

@@ -1,4 +1,5 @@
 import { countDaysBetween, shiftDate, type IsoDate } from '@/lib/calendar';
+import type { MinorUnits } from '@/lib/decimal';
 
 import type { StockMovement } from '../inventory/schema';
 import type { CostLine } from '../recipes/costing';
@@ -40,12 +41,17 @@ export function listBatchCostLines(tables: RecordTables, batchId: string): CostL
     }));
 }
 
+/** Values `unitCount` candles at the batch's frozen unit cost. */
+export function calculateUnitsCost(batch: Batch, unitCount: number): MinorUnits {
+  return unitCount * (batch.unitCost ?? 0);
+}
+
 export function listWriteOffs(tables: RecordTables) {
   return tables.batches.flatMap((batch) =>
     batch.writeOffs.map((writeOff) => ({
       ...writeOff,
       batch,
-      cost: writeOff.quantity * (batch.unitCost ?? 0),
+      cost: calculateUnitsCost(batch, writeOff.quantity),
     })),
   );
 }

@@ -1,3 +1,4 @@
+import { selectChangedItems } from '@/lib/collections';
 import { addQuantities, toDecimal, type MinorUnits } from '@/lib/decimal';
 import { memoizeByIdentity } from '@/lib/memoize';
 
@@ -80,14 +81,15 @@ export function findCostChange(tables: RecordTables, batch: Batch): CostChange |
 }
 
 /**
- * Lists the cost changes caused by one edit to the movements of `materialIds`. A difference that
+ * Lists the cost changes caused by one edit to the stock movements. A difference that
  * predates the edit is omitted, so a declined recalculation is not offered after every purchase.
  */
-export function listCostChanges(
-  previous: RecordTables,
-  next: RecordTables,
-  materialIds: readonly string[],
-): CostChange[] {
+export function listCostChanges(previous: RecordTables, next: RecordTables): CostChange[] {
+  const changedMovements = [
+    ...selectChangedItems(previous.movements, next.movements),
+    ...selectChangedItems(next.movements, previous.movements),
+  ];
+  const materialIds = new Set(changedMovements.map((movement) => movement.materialId));
   const affectedBatchIds = new Set<string>();
   for (const materialId of materialIds) {
     const previousCosts = priceBatchUses(getStockHistory(previous, materialId));

@@ -15,7 +15,7 @@ type ExpenseInput = Omit<Expense, 'seriesId' | 'recurrence'> & {
  * Returns the date after which a repeat that starts on `date` generates expenses. A stopped series
  * resumes after today, because its earlier occurrences were already generated or skipped.
  */
-export function getGenerationStartDate(
+function getGenerationStartDate(
   existing: Expense | undefined,
   date: IsoDate,
   today: IsoDate,
@@ -49,7 +49,10 @@ export const saveExpense: Command<ExpenseInput> = (tables, input, context) => {
   return generateDueExpenses(next, undefined, context);
 };
 
-function findSeriesSuccessor(tables: RecordTables, { id, seriesId }: Expense): Expense | undefined {
+export function findSeriesSuccessor(
+  tables: RecordTables,
+  { id, seriesId }: Expense,
+): Expense | undefined {
   return tables.expenses.findLast((expense) => expense.seriesId === seriesId && expense.id !== id);
 }
 

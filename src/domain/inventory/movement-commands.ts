@@ -1,6 +1,7 @@
 import { RANGES } from '@/constants/limits';
 import { allocateAmount } from '@/lib/allocation';
 import type { IsoDate } from '@/lib/calendar';
+import { sumBy } from '@/lib/collections';
 import { roundQuantity, type MinorUnits } from '@/lib/decimal';
 
 import { assertInRange, assertIntegerInRange, assertLineCount } from '../assertions';
@@ -66,6 +67,10 @@ export function savePurchase(
     quantity: roundQuantity(quantity),
     totalCost,
   });
+}
+
+export function calculateOrderTotal({ lines, shippingAndTax }: SupplierOrderInput): MinorUnits {
+  return sumBy(lines, (line) => line.totalCost) + shippingAndTax;
 }
 
 /** Saves one purchase per line, each including its share of `shippingAndTax` by line value. */

@@ -2,6 +2,7 @@ import { allocateAmount } from '@/lib/allocation';
 import { filterByPeriod, type Period } from '@/lib/calendar';
 import { groupByKey, sortByKey, sumBy } from '@/lib/collections';
 
+import { calculateUnitsCost } from '../batches/queries';
 import type { Batch } from '../batches/schema';
 import { countWrittenOffUnits } from '../batches/status';
 import { getRow } from '../rows';
@@ -84,6 +85,6 @@ export function calculateBatchProfit(tables: RecordTables, batch: Batch) {
   return {
     ...calculateSalesProfit(tables, sales),
     sales,
-    stockLosses: countWrittenOffUnits(batch) * (batch.unitCost ?? 0),
+    stockLosses: calculateUnitsCost(batch, countWrittenOffUnits(batch)),
   };
 }

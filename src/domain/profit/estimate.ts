@@ -8,6 +8,7 @@ import {
 import { sumBy } from '@/lib/collections';
 import { roundDecimal, toDecimal, type MinorUnits } from '@/lib/decimal';
 
+import { calculateUnitsCost } from '../batches/queries';
 import { calculateExpenseTotal } from '../expenses/queries';
 import { findCostOmissions } from '../recipes/costing';
 import { getRow } from '../rows';
@@ -37,9 +38,8 @@ export function calculateSalesProfit(
   const lines = sales.flatMap((sale) => sale.lines);
   const revenue = calculateRevenue(lines);
   const fees = sumBy(sales, (sale) => sale.fees);
-  const costOfGoodsSold = sumBy(
-    lines,
-    (line) => line.qty * (getRow(tables, 'batches', line.batchId).unitCost ?? 0),
+  const costOfGoodsSold = sumBy(lines, (line) =>
+    calculateUnitsCost(getRow(tables, 'batches', line.batchId), line.qty),
   );
   return { revenue, fees, costOfGoodsSold, profit: revenue - fees - costOfGoodsSold };
 }

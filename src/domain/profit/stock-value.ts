@@ -1,6 +1,7 @@
 import { sortByKey, sumBy } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
 
+import { calculateUnitsCost } from '../batches/queries';
 import { calculateMaterialValue } from '../inventory/queries';
 import type { RecordTables } from '../tables';
 
@@ -29,7 +30,7 @@ export function calculateStockValue(tables: RecordTables) {
         .map((batch) => ({
           id: batch.id,
           batch,
-          value: batch.unitsRemaining * (batch.unitCost ?? 0),
+          value: calculateUnitsCost(batch, batch.unitsRemaining),
         })),
     ),
   };

@@ -56,6 +56,13 @@ test('oil stocked in ml converts through its density', () => {
   ledger.addMaterial('oil', { category: 'fragrance', unit: 'ml', densityGPerMl: 0.9 });
   ledger.addPurchase('oil', 500, 2500);
   ledger.addRecipe({ fillWeightG: 220, fragranceLoadPct: 10, fragranceMaterialId: 'oil' });
+  const preview = domain.previewPour(ledger.tables, {
+    batchId: 'batch',
+    recipe: ledger.tables.recipes[0],
+    count: 10,
+    wasteG: 0,
+  });
+  expect(preview.lines[1]).toMatchObject({ quantity: 222.22, weightG: 200 });
   ledger.pourBatch('batch', 10);
   expect(domain.listBatchCostLines(ledger.tables, 'batch')).toContainEqual({
     materialId: 'oil',

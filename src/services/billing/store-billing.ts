@@ -18,9 +18,7 @@ interface NativePurchase {
 export interface StoreBillingModule {
   fetchProduct(productId: string): Promise<unknown>;
   queryPurchases(): Promise<NativePurchase[]>;
-  launchPurchase(
-    productId: string,
-  ): Promise<{
+  launchPurchase(productId: string): Promise<{
     status: 'completed' | 'pending' | 'cancelled' | 'ownership_changed';
     purchases: NativePurchase[];
   }>;

@@ -1,0 +1,101 @@
+import * as domain from '@/domain';
+
+import { createPouredLedger } from '../dev/testing/ledger';
+import { expect, test } from './support/app';
+
+function createTables(...reminders) {
+  const ledger = createPouredLedger();
+  ledger.planBatch('planned', 5);
+  for (const reminder of reminders)
+    ledger.runCommand(domain.saveReminder, {
+      title: reminder.id,
+      fireAt: '2027-01-07T09:00',
+      repeat: 'none',
+      ...reminder,
+    });
+  return ledger.tables;
+}
+
+for (const trigger of ['relaunch', 'clock poll']) {
+  test(`an accepted cure reminder cures its batch at the next ${trigger}`, async ({
+    app,
+    page,
+  }) => {
+    await app.openApp('/batches/planned/pour', createTables());
+    await app.tapButton('Mark poured');
+    await app.tapButton('Remind me');
+    await expect(app.getItem('Lavender Tin #2 is ready')).toContainText('Thu 21 Jan 2027, 9:00 AM');
+    await expect.poll(app.listScheduledTitles).toEqual(['Lavender Tin #2 is ready']);
+    await page.clock.setSystemTime(new Date('2027-01-21T09:01'));
+    await (trigger === 'relaunch' ? page.reload() : page.clock.fastForward(11_000));
+    await expect.poll(async () => (await app.readTable('batches'))[1].status).toBe('cured');
+    await expect(app.getButton('Write off')).toBeVisible();
+  });
+}
+
+test('the reminder limit does not block a pour', async ({ app }) => {
+  await app.openApp(
+    '/batches/planned/pour',
+    createTables({ id: 'first' }, { id: 'second' }, { id: 'third' }),
+  );
+  await app.tapButton('Mark poured');
+  await app.tapButton('Remind me');
+  await app.expectText('Finish one, or go Pro');
+  expect((await app.readTable('batches'))[1].status).toBe('poured');
+  expect(await app.readTable('reminders')).toHaveLength(3);
+});
+
+test('reminders are snoozed, completed, reopened, and deleted with undo', async ({ app, page }) => {
+  await app.openApp(
+    '/reminders',
+    createTables({ id: 'Single' }, { id: 'Series', repeat: 'weekly' }),
+  );
+  await page.getByRole('checkbox', { name: 'Series' }).click();
+  await expect(app.getItem('Series')).toContainText('Thu 14 Jan 2027');
+  await expect(app.getItem('Single')).toContainText('Overdue');
+  await app.tapButton('Snooze Single');
+  await app.tapButton('For a day');
+  await expect(app.getItem('Single')).toContainText('Snoozed · Fri 8 Jan 2027');
+  const checkbox = page.getByRole('checkbox', { name: 'Single' });
+  await checkbox.click();
+  await expect(checkbox).toBeChecked();
+  await checkbox.click();
+  await app.tapButton(/^Single/);
+  await app.tapButton('Delete reminder');
+  await expect(checkbox).toHaveCount(0);
+  await app.tapButton('Undo');
+  await expect(checkbox).not.toBeChecked();
+});
+
+test('a restock reminder is prefilled, and a scheduling error does not fail its save', async ({
+  app,
+}) => {
+  await app.openApp('/materials/wax?notifications=failing', createTables());
+  await app.selectMenuAction('Remind me to restock');
+  await app.saveFields();
+  await expect(app.getSection('Reminders')).toContainText('Restock wax');
+  await app.expectText('some alerts couldn’t be scheduled');
+  await app.setPreviewOptions({ notifications: 'granted' });
+  await app.tapButton('Try again');
+  await expect.poll(app.listScheduledTitles).toEqual(['Restock wax']);
+});
+
+test('a notification tap opens its record from a cold start or while running, else the list', async ({
+  app,
+  page,
+}) => {
+  const tapNotification = (id) =>
+    page.evaluate(
+      (reminderId) => window.pourbookPreview.notifications.tapNotification(reminderId),
+      id,
+    );
+  await app.openApp(
+    '/?tappedReminder=check',
+    createTables({ id: 'check', batchId: 'batch' }, { id: 'restock', materialId: 'wax' }),
+  );
+  await expect(page.getByRole('heading', { name: 'Lavender Tin #1' })).toBeVisible();
+  await tapNotification('restock');
+  await expect(app.getFigure()).toHaveText('3,000 g');
+  await tapNotification('deleted');
+  await expect(page).toHaveURL('/reminders');
+});

@@ -1,0 +1,139 @@
+import * as domain from '@/domain';
+
+import { createPouredLedger, createRecipeLedger } from '../dev/testing/ledger';
+import { expect, test } from './support/app';
+
+test('starting with what is on the shelf needs no pour', async ({ app }) => {
+  await app.openApp('/inventory', createRecipeLedger().tables);
+  await app.tapButton('Add material');
+  await app.selectChoice('Fragrance');
+  await app.selectChoice('Volume');
+  await app.saveFields({ Name: 'Fig oil', Density: '0,9', 'Amount you have': '500' });
+  await app.expectText('Enter what it cost, or 0 if it was free.');
+  await app.saveFields({ 'What that amount cost': '25' });
+  await expect(app.getItem('Fig oil')).toContainText('500 ml');
+  await app.tapTab('Batches');
+  await app.tapButton('Add existing candles');
+  await app.pickOption('Recipe', 'Lavender Tin');
+  await app.saveFields({ 'Number of candles': '8', 'Cost per candle': '4.25' });
+  await expect(app.getItem('Lavender Tin #1')).toContainText('8 left');
+  expect(await app.readTable('materials')).toMatchObject([
+    { onHand: 0 },
+    { avgUnitCost: 5, densityGPerMl: 0.9 },
+  ]);
+});
+
+test('a receipt is entered in its own units, with shipping split and previewed', async ({
+  app,
+}) => {
+  const ledger = createRecipeLedger();
+  ledger.addMaterial('oil', { category: 'fragrance', unit: 'ml' });
+  await app.openApp('/purchases/new?materialId=wax', ledger.tables);
+  await app.fillFields({ Quantity: '10', 'Total cost': '30.00' });
+  await app.pickOption('Quantity unit', 'Pounds');
+  await app.tapButton('Add another item');
+  await app.selectOption('oil');
+  await app.pickOption('Quantity unit', 'fluid ounces');
+  await app.fillFields({
+    Quantity: '16',
+    'Total cost': '10',
+    'Shipping and tax (optional)': '9.99',
+  });
+  await expect(app.getItem('With shipping and tax')).toContainText(['$37.49', '$12.50']);
+  await expect(app.getItem('New average')).toContainText(['$0.008265 / g', '$0.02642 / ml']);
+  await app.saveFields();
+  await expect
+    .poll(() => app.readTable('movements'))
+    .toMatchObject([
+      { quantity: 4535.92, totalCost: 3749 },
+      { quantity: 473.18, totalCost: 1250 },
+    ]);
+});
+
+test('a weight shown in ounces is unchanged by saving', async ({ app }) => {
+  const ledger = createRecipeLedger();
+  ledger.addRecipe({ fillWeightG: 220 });
+  ledger.runCommand(domain.saveSettings, { ...ledger.tables.settings, weightDisplay: 'oz' });
+  await app.openApp('/recipes/recipe', ledger.tables);
+  await expect(app.getField('Fill weight')).toHaveValue('7.76');
+  await app.saveFields({ Name: 'Renamed' });
+  await expect
+    .poll(() => app.readTable('recipes'))
+    .toMatchObject([{ name: 'Renamed', fillWeightG: 220 }]);
+});
+
+test('a wrong purchase is corrected, and its batch is recalculated only on request', async ({
+  app,
+}) => {
+  const ledger = createRecipeLedger();
+  ledger.addPurchase('wax', 1000, 1200);
+  ledger.addPurchase('wax', 1000, 140000);
+  ledger.pourBatch('batch', 5);
+  await app.openApp('/materials/wax', ledger.tables);
+  await app.tapItem('$1,400.00');
+  await app.saveFields({ 'Total cost': '14.00' });
+  await expect(app.getDialog()).toContainText('$141.20 → $2.60');
+  await app.tapButton('Keep old cost');
+  await app.tapItem('Used in batch');
+  await expect(app.getFigure()).toHaveText('$141.20');
+  await app.tapButton('Recalculate cost');
+  await app.getButton('Recalculate cost', app.getDialog()).click();
+  await expect(app.getFigure()).toHaveText('$2.60');
+  await app.selectMenuAction('Correct pour');
+  await app.saveFields({ 'Candles made': '4', 'Wasted wax (optional)': '200' });
+  await expect(app.getFigure()).toHaveText('$3.25');
+});
+
+test('a count sets the stock, and deleting it can be undone', async ({ app }) => {
+  await app.openApp('/materials/wax', createPouredLedger().tables);
+  await app.tapButton('Adjust');
+  await app.selectChoice('Set counted amount');
+  await app.saveFields({ Quantity: '2,750' });
+  await expect(app.getItem('Count correction')).toContainText('−250 g');
+  await app.tapItem('Count correction');
+  await app.tapButton('Delete adjustment');
+  await expect(app.getFigure()).toHaveText('3,000 g');
+  await app.tapButton('Undo');
+  await expect(app.getFigure()).toHaveText('2,750 g');
+});
+
+test('plans reserve stock and lead to a purchase', async ({ app, page }) => {
+  const ledger = createPouredLedger();
+  ledger.addMaterial('wax', { supplierNote: 'Sold in 5 kg bags' });
+  ledger.planBatch('planned', 10);
+  await app.openApp('/batches/batch', ledger.tables);
+  await app.selectMenuAction('Make again');
+  await app.expectText('1,000 g short with your other plans');
+  await expect(app.getItem('Your stock allows')).toContainText('15 candles');
+  await app.saveFields();
+  await app.expectText('What to weigh');
+  await page.goto('/restock');
+  await expect(app.getItem('Sold in 5 kg bags')).toContainText('Buy 1,000 gabout $22.50');
+  await app.tapItem('wax');
+  await expect(app.getField('Quantity')).toHaveValue('1000');
+});
+
+for (const [url, tableName] of [
+  ['/materials/wax', 'materials'],
+  ['/recipes/recipe', 'recipes'],
+]) {
+  test(`deleting the referenced ${url} offers archiving`, async ({ app }) => {
+    await app.openApp(url, createPouredLedger().tables);
+    await app.selectMenuAction('Delete');
+    await app.tapButton('Archive instead');
+    await expect.poll(() => app.readTable(tableName)).toMatchObject([{ archived: true }]);
+  });
+}
+
+test('an unreferenced material is found by search, deleted and restored', async ({ app }) => {
+  const ledger = createRecipeLedger();
+  ledger.addMaterial('oil', { name: 'Crème brûlée', category: 'fragrance' });
+  await app.openApp('/inventory', ledger.tables);
+  await app.getField('Search materials').pressSequentially('brulee');
+  await expect(app.getItem('')).toHaveCount(1);
+  await app.tapItem('Crème brûlée');
+  await app.selectMenuAction('Delete');
+  await app.expectText('Nothing matches');
+  await app.tapButton('Undo');
+  await expect(app.getItem('Crème brûlée')).toBeVisible();
+});

@@ -1,0 +1,127 @@
+import { readFile } from 'node:fs/promises';
+
+import { test as base, expect } from '@playwright/test';
+
+import { createReplicatedStorage } from '@/db/replicated-storage';
+
+import { createMemoryStorage } from '../../dev/memoryStorage';
+
+export const NOW = new Date('2027-01-07T12:00');
+
+/** Returns the localStorage entries in which MMKV's web build would hold `tables`. */
+function createStorageEntries(tables) {
+  const { contents, createKeyValueStore } = createMemoryStorage();
+  createReplicatedStorage(createKeyValueStore).commitTables(tables);
+  return Object.entries(contents).flatMap(([id, values]) =>
+    Object.entries(values).map(([key, value]) => [`${id}\\${key}`, value]),
+  );
+}
+
+/** Drives the app through what is visible and named, as a user would. */
+function createDriver(page) {
+  const selectVisible = (locator) => locator.filter({ visible: true });
+  const app = {
+    page,
+    async openApp(url = '/', tables?) {
+      await page.clock.install({ time: NOW });
+      if (tables) {
+        await page.addInitScript((entries) => {
+          if (localStorage.length === 0)
+            for (const [key, value] of entries) localStorage.setItem(key, value);
+        }, createStorageEntries(tables));
+      }
+      await page.goto(url);
+    },
+    getButton: (name, scope = page) => scope.getByRole('button', { name, exact: true }),
+    getField: (label) =>
+      selectVisible(page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'))),
+    getText: (text) => selectVisible(page.getByText(text)),
+    getItem: (text, scope = page) =>
+      selectVisible(scope.getByTestId('list-item')).filter({ hasText: text }),
+    getSection: (name) => page.getByRole('group', { name, exact: true }),
+    getFigure: (testId = 'main-figure') => selectVisible(page.getByTestId(testId)),
+    getDialog: () => page.getByRole('dialog'),
+    tapButton: (name) => app.getButton(name).last().click(),
+    tapItem: (text) => app.getItem(text).first().click(),
+    tapTab: (name) => page.getByRole('tab', { name }).click(),
+    selectChoice: (name) => page.getByRole('radio', { name, exact: true }).click(),
+    selectOption: (text) => app.getItem(text, app.getDialog()).first().click(),
+    async selectMenuAction(name) {
+      await app.tapButton('More actions');
+      await app.getButton(name, app.getDialog()).click();
+    },
+    async pickOption(label, text) {
+      await app.tapButton(new RegExp(`^${label},`));
+      await app.selectOption(text);
+    },
+    /** Fills the last field with each label. */
+    async fillFields(values) {
+      for (const [label, value] of Object.entries(values))
+        await app.getField(label).last().fill(value);
+    },
+    async saveFields(values = {}) {
+      await app.fillFields(values);
+      await app.tapButton('Save');
+    },
+    expectText: (text) => expect(app.getText(text).first()).toBeVisible(),
+    readTable: (tableName) =>
+      page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `records-a\\${tableName}`),
+    setPreviewOptions: (options) =>
+      page.evaluate((values) => Object.assign(window.pourbookPreview.options, values), options),
+    listScheduledTitles: () =>
+      page.evaluate(() =>
+        window.pourbookPreview.notifications.listRequests().map(({ title }) => title),
+      ),
+    /** Emits the AppState change for `visibilityState`: 'visible' or 'hidden'. */
+    setVisibility: (visibilityState) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, visibilityState),
+    async downloadFile(buttonName) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        app.tapButton(buttonName),
+      ]);
+      return {
+        name: download.suggestedFilename(),
+        content: await readFile(await download.path(), 'utf8'),
+      };
+    },
+    async uploadBackup(content) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        app.tapButton('Choose a backup file'),
+      ]);
+      await chooser.setFiles({
+        name: 'backup.json',
+        mimeType: 'application/json',
+        buffer: Buffer.from(content),
+      });
+    },
+  };
+  return app;
+}
+
+/** Every test also fails on a console error, an uncaught error or a request to another origin. */
+export const test = base.extend({
+  expectedErrorText: [undefined, { option: true }],
+  app: async ({ page, baseURL, expectedErrorText }, runTest) => {
+    const problems = [];
+    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on(
+      'request',
+      (request) =>
+        new URL(request.url()).origin !== baseURL &&
+        !request.url().startsWith('data:') &&
+        problems.push(request.url()),
+    );
+    await runTest(createDriver(page));
+    expect(
+      problems.filter((problem) => !expectedErrorText || !problem.includes(expectedErrorText)),
+    ).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,133 @@
+import * as domain from '@/domain';
+
+import { createSampleBusiness } from '../../dev/sample/sampleBusiness';
+import { createLedger, DATE } from '../../dev/testing/ledger';
+import { NOW } from './app';
+
+const LONG_NAME = 'Midnight Blackberry, Bay and Smoked Sandalwood Extravaganza!';
+
+/** Adds records with fixed ids to the sample. `isExtreme` uses 60-character names and seven-digit amounts. */
+export function createScreenTables(isExtreme) {
+  const ledger = createLedger();
+  ledger.tables = createSampleBusiness(NOW);
+  const getAmount = (usual) => (isExtreme ? 999_999_999 : usual);
+  ledger.addPurchase('soy-wax', 5000, getAmount(4100), 'purchase');
+  ledger.runCommand(domain.saveAdjustment, {
+    id: 'adjustment',
+    materialId: 'soy-wax',
+    quantity: -120,
+    reason: 'damage',
+    date: DATE,
+  });
+  ledger.pourBatch('batch', 12, { recipeId: 'vanilla-jar', pourDate: '2026-12-30', cureDays: 7 });
+  ledger.addSale(
+    'sale',
+    [
+      ['batch', 1, getAmount(2200)],
+      ['batch', 2, 1800],
+    ],
+    { fees: getAmount(120), channelLabel: isExtreme ? LONG_NAME : 'Saturday market' },
+  );
+  ledger.runCommand(domain.saveWriteOff, {
+    id: 'write-off',
+    batchId: 'batch',
+    date: DATE,
+    quantity: 1,
+    reason: 'tester',
+  });
+  ledger.runCommand(domain.saveExpense, {
+    id: 'expense',
+    date: DATE,
+    category: 'shipping_supplies',
+    amount: getAmount(1850),
+    note: isExtreme ? LONG_NAME : 'Tissue paper',
+  });
+  if (!isExtreme) return ledger.tables;
+
+  ledger.runCommand(domain.saveMaterial, {
+    ...ledger.getRow('materials', 'soy-wax'),
+    name: LONG_NAME,
+    reorderLevel: 9_999_999,
+  });
+  ledger.runCommand(domain.saveRecipe, {
+    ...ledger.getRow('recipes', 'vanilla-jar'),
+    name: LONG_NAME,
+  });
+  ledger.runCommand(domain.saveReminder, {
+    ...ledger.getRow('reminders', 'count-reminder'),
+    title: LONG_NAME,
+    fireAt: '2027-01-02T09:00',
+  });
+  return ledger.tables;
+}
+
+/** Routes that need no record. */
+export const STATIC_ROUTES = [
+  '/',
+  '/recipes',
+  '/batches',
+  '/inventory',
+  '/more',
+  '/materials/new',
+  '/purchases/new',
+  '/restock',
+  '/recipes/new',
+  '/batches/new',
+  '/batches/opening-stock',
+  '/sales',
+  '/sales/new',
+  '/expenses',
+  '/expenses/new',
+  '/reminders',
+  '/reminders/new',
+  '/report',
+  '/report/losses',
+  '/report/stock',
+  '/export',
+  '/backup',
+  '/pro?reason=recipe_limit',
+  '/settings',
+  '/privacy',
+  '/delete-data',
+  '/batches/unknown',
+  '/unknown',
+];
+
+export const RECORD_ROUTES = [
+  '/materials/soy-wax',
+  '/materials/lavender-oil/edit',
+  '/materials/soy-wax/adjust',
+  '/movements/purchase',
+  '/movements/adjustment',
+  '/recipes/vanilla-jar',
+  '/batches/new?sourceId=batch',
+  '/batches/planned-batch',
+  '/batches/planned-batch/edit',
+  '/batches/planned-batch/pour',
+  '/batches/batch',
+  '/batches/batch/edit',
+  '/batches/batch/write-off?writeOffId=write-off',
+  '/batches/batch/notes',
+  '/sales/sale',
+  '/expenses/expense',
+  '/expenses/series/shop-plan',
+  '/reminders/count-reminder',
+];
+
+/** Sheets, dialogs and secondary states, as a route followed by the buttons that open them. */
+export const OVERLAY_STEPS = [
+  ['/batches/batch', 'More actions'],
+  ['/batches/batch', 'More actions', 'Mark sold out'],
+  ['/batches/curing-batch', 'More actions', 'Cancel batch'],
+  ['/batches/planned-batch/pour', 'Mark poured'],
+  ['/materials/soy-wax', 'More actions', 'Delete'],
+  ['/movements/purchase', /^Quantity unit/],
+  ['/movements/purchase', 'Delete purchase'],
+  ['/recipes/vanilla-jar', 'Suggest a price'],
+  ['/sales/sale', 'One more', 'Back'],
+  ['/sales/sale', 'Delete sale'],
+  ['/expenses', 'By category'],
+  ['/expenses/new', 'Save'],
+  ['/reminders', /^Snooze/],
+  ['/export', 'Export'],
+];

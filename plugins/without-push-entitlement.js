@@ -1,0 +1,11 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Removes the push entitlement that expo-notifications adds; reminders are local. Mods run in
+ * reverse order, so this plugin must be listed before expo-notifications.
+ */
+module.exports = (config) =>
+  withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });

@@ -1,0 +1,1 @@
+export { InventoryList as default } from '@/components/inventory/inventory-list';

@@ -1,0 +1,1 @@
+export { RecipeList as default } from '@/components/recipes/recipe-list';

@@ -1,0 +1,6 @@
+import { PourEditor } from '@/components/batches/pour-editor';
+import { RecordRoute } from '@/components/shell/record-route';
+
+export default function PourEditorRoute() {
+  return <RecordRoute tableName="batches">{(batch) => <PourEditor batch={batch} />}</RecordRoute>;
+}

@@ -1,0 +1,1 @@
+export { OpeningStockEditor as default } from '@/components/batches/opening-stock-editor';

@@ -1,0 +1,15 @@
+import { PurchaseEditor } from '@/components/inventory/purchase-editor';
+import { RANGES } from '@/constants/limits';
+import { useRouteParams } from '@/hooks/use-route-params';
+
+export default function NewPurchaseRoute() {
+  const { getRecord, getNumber } = useRouteParams();
+  return (
+    <PurchaseEditor
+      prefill={{
+        materialId: getRecord('materialId', 'materials')?.id,
+        quantity: getNumber('quantity', RANGES.positiveQuantity),
+      }}
+    />
+  );
+}

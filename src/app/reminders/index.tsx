@@ -1,0 +1,1 @@
+export { ReminderList as default } from '@/components/reminders/reminder-list';

@@ -1,0 +1,1 @@
+export { StockValueList as default } from '@/components/profit/stock-value-list';

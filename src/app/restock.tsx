@@ -1,0 +1,1 @@
+export { RestockList as default } from '@/components/inventory/restock-list';

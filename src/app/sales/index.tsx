@@ -1,0 +1,15 @@
+import { SaleList } from '@/components/sales/sale-list';
+import { SALE_CHANNELS } from '@/domain';
+import { usePeriodParams, useRouteParams } from '@/hooks/use-route-params';
+
+export default function SalesRoute() {
+  const { getRecord, getChoice } = useRouteParams();
+  return (
+    <SaleList
+      period={usePeriodParams()}
+      channel={getChoice('channel', SALE_CHANNELS)}
+      recipeId={getRecord('recipeId', 'recipes')?.id}
+      batchId={getRecord('batchId', 'batches')?.id}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { SettingsEditor as default } from '@/components/settings/settings-editor';

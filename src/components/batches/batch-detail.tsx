@@ -1,0 +1,44 @@
+import { getBatchName, isProduced, type Batch } from '@/domain';
+import { useTables } from '@/hooks/use-tables';
+import { formatDate } from '@/lib/calendar';
+import { formatCount } from '@/wording/phrases';
+
+import { LinkedReminders } from '../reminders/linked-reminders';
+import { ActionBar, Button, FigureCard, MenuButton, ScrollScreen, TapGuard } from '../ui';
+import { getStatusBadge } from './batch-item';
+import { BatchReview } from './batch-review';
+import { PlannedBatchSummary } from './planned-batch-summary';
+import { ProducedBatchSummary } from './produced-batch-summary';
+import { useBatchActions } from './use-batch-actions';
+
+export function BatchDetail({ batch }: { batch: Batch }) {
+  const title = getBatchName(useTables(), batch);
+  const [primaryAction, secondaryAction, ...menuActions] = useBatchActions(batch);
+  return (
+    <ScrollScreen
+      title={title}
+      headerActions={menuActions.length > 0 && <MenuButton title={title} actions={menuActions} />}
+      footer={
+        <ActionBar>
+          {secondaryAction && <Button {...secondaryAction} variant="tinted" isFlexible />}
+          <Button {...primaryAction} isFlexible />
+          <TapGuard key={batch.status} />
+        </ActionBar>
+      }
+    >
+      {batch.status === 'planned' && <PlannedBatchSummary batch={batch} />}
+      {batch.status === 'cancelled' && (
+        <FigureCard
+          label={formatDate(batch.pourDate)}
+          value={formatCount(batch.actualCount ?? batch.plannedCount, 'candle')}
+          color="secondary"
+          caption="This batch doesn’t count toward your stock or profit."
+          badge={getStatusBadge(batch.status)}
+        />
+      )}
+      {isProduced(batch) && <ProducedBatchSummary batch={batch} />}
+      <LinkedReminders recordId={batch.id} />
+      {batch.actualCount !== undefined && <BatchReview batch={batch} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import { RANGES } from '@/constants/limits';
+import { saveBatchReview, type Batch } from '@/domain';
+import { useCommand } from '@/hooks/use-command';
+import { formatCount } from '@/wording/phrases';
+
+import { AppText, Button, Card, Icon, Row, Section, TouchTarget } from '../ui';
+
+const RATINGS = Array.from({ length: RANGES.rating.max }, (_, index) => index + 1);
+
+export function BatchReview({ batch }: { batch: Batch }) {
+  const runCommand = useCommand();
+  return (
+    <Section title="How it turned out">
+      <Card>
+        <Row role="radiogroup" aria-label="Rating" gap="xs">
+          {RATINGS.map((rating) => (
+            <TouchTarget
+              key={rating}
+              role="radio"
+              aria-label={formatCount(rating, 'star')}
+              aria-checked={rating === batch.rating}
+              onPress={() =>
+                runCommand(saveBatchReview, {
+                  ...batch,
+                  rating: rating === batch.rating ? undefined : rating,
+                })
+              }
+            >
+              <Icon
+                name={rating <= (batch.rating ?? 0) ? 'star' : 'star-outline'}
+                color="primary"
+                size={30}
+              />
+            </TouchTarget>
+          ))}
+        </Row>
+        {batch.resultNotes !== undefined && <AppText>{batch.resultNotes}</AppText>}
+        <Button
+          label={batch.resultNotes ? 'Edit notes' : 'Add notes'}
+          variant="tinted"
+          onPress={() => router.push(`/batches/${batch.id}/notes`)}
+        />
+      </Card>
+    </Section>
+  );
+}

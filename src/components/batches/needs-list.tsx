@@ -1,0 +1,68 @@
+import type { PourPreview } from '@/domain';
+import { useFormatter } from '@/hooks/use-formatter';
+import { joinCaption } from '@/wording/phrases';
+
+import { CostOmissionsBanner } from '../recipes/cost-lines';
+import { Banner, ItemGroup, ListItem, Section } from '../ui';
+
+/** Lists each need against stock: red when stock is short, amber when only other plans make it so. */
+export function NeedsList({
+  title,
+  preview,
+  isLarge,
+}: {
+  title: string;
+  preview: PourPreview;
+  isLarge?: boolean;
+}) {
+  const { formatQuantity } = useFormatter();
+  return (
+    <Section title={title}>
+      {preview.lines.some(({ shortage }) => shortage > 0) && (
+        <Banner
+          accent="danger"
+          message="Not enough stock. You can still pour; your stock will go below zero until you add the purchase."
+        />
+      )}
+      <ItemGroup>
+        {preview.lines.map(
+          ({
+            material: { id, name, unit, onHand },
+            quantity,
+            weightG,
+            shortage,
+            shortageWithPlans,
+          }) => {
+            const [warning] = [
+              shortage > 0 &&
+                ({ color: 'danger', text: `${formatQuantity(shortage, unit)} short` } as const),
+              shortageWithPlans > 0 &&
+                ({
+                  color: 'warning',
+                  text: `${formatQuantity(shortageWithPlans, unit)} short with your other plans`,
+                } as const),
+            ].filter((candidate) => candidate !== false);
+            return (
+              <ListItem
+                key={id}
+                title={name}
+                titleVariant={isLarge ? 'heading' : 'strong'}
+                caption={joinCaption(`${formatQuantity(onHand, unit)} on hand`, warning?.text)}
+                captionColor={warning?.color}
+                value={
+                  weightG === undefined
+                    ? formatQuantity(quantity, unit)
+                    : formatQuantity(weightG, 'g')
+                }
+                valueCaption={weightG === undefined ? undefined : formatQuantity(quantity, unit)}
+                valueVariant={isLarge ? 'title' : 'strong'}
+                valueColor={warning?.color}
+              />
+            );
+          },
+        )}
+      </ItemGroup>
+      <CostOmissionsBanner omissions={preview.omissions} />
+    </Section>
+  );
+}

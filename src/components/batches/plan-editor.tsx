@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import * as z from 'zod/mini';
+
+import { findRow, planAndPourBatch, planBatch, previewPour, type Batch } from '@/domain';
+import type { NumberSchemas } from '@/forms/number-schemas';
+import { createSelectionSchema, dateInputSchema } from '@/forms/text-schemas';
+import { useToday } from '@/hooks/use-current-time';
+import { useEditor } from '@/hooks/use-editor';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useRecordId } from '@/hooks/use-record-id';
+import { useTables } from '@/hooks/use-tables';
+
+import { CountField, DateField, EditorScreen } from '../editors';
+import { ProductionLimitRow } from '../recipes/production-limit-row';
+import { RecipePickerField } from '../recipes/recipe-picker-field';
+import { Button, Card, FieldRow, ItemGroup, ValueRow } from '../ui';
+import { NeedsList } from './needs-list';
+import { useCureReminderOffer } from './use-cure-reminder-offer';
+
+function createSchema(numbers: NumberSchemas) {
+  return z.object({
+    recipeId: createSelectionSchema('Choose a recipe.'),
+    plannedCount: numbers.candleCount,
+    cureDays: numbers.optionalCureDays,
+    pourDate: dateInputSchema,
+  });
+}
+
+interface PlanEditorProps {
+  batch?: Batch;
+  prefill?: Partial<Pick<Batch, 'recipeId' | 'plannedCount' | 'cureDays'>>;
+}
+
+export function PlanEditor({ batch, prefill }: PlanEditorProps) {
+  const tables = useTables();
+  const { formatCurrency } = useFormatter();
+  const today = useToday();
+  const id = useRecordId(batch?.id);
+  const { offerCureReminder } = useCureReminderOffer(id);
+  const { defaultCureDays } = tables.settings;
+  const source = batch ?? prefill;
+  const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
+    recipeId: source?.recipeId ?? '',
+    plannedCount: String(source?.plannedCount ?? ''),
+    cureDays: String(source?.cureDays ?? defaultCureDays),
+    pourDate: batch?.pourDate ?? today,
+  });
+  const recipe = findRow(tables, 'recipes', values.recipeId);
+  const count = schema.shape.plannedCount.safeParse(values.plannedCount).data;
+  const preview =
+    recipe && count !== undefined
+      ? previewPour(tables, { batchId: id, recipe, count, wasteG: 0 })
+      : undefined;
+
+  function savePlan(
+    command: typeof planBatch,
+    { cureDays = defaultCureDays, ...fields }: z.output<typeof schema>,
+  ) {
+    return runAndClose(
+      command,
+      { id, cureDays, ...fields },
+      { navigate: batch ? undefined : () => router.replace(`/batches/${id}`) },
+    );
+  }
+
+  function prefillCount(recipeId: string) {
+    const lastBatch = tables.batches.findLast(
+      (candidate) => candidate.recipeId === recipeId && !candidate.isOpeningStock,
+    );
+    if (lastBatch && values.plannedCount === '')
+      form.setValue('plannedCount', String(lastBatch.plannedCount));
+  }
+
+  return (
+    <EditorScreen
+      title={batch ? 'Edit batch' : 'New batch'}
+      form={form}
+      saveLabel="Save and mark poured"
+      onSave={(fields) => savePlan(planAndPourBatch, fields) && offerCureReminder()}
+      secondaryButton={
+        <Button
+          label="Save"
+          variant="tinted"
+          isFlexible
+          onPress={form.handleSubmit((fields) => void savePlan(planBatch, fields))}
+        />
+      }
+    >
+      <Card>
+        <RecipePickerField
+          control={control}
+          name="recipeId"
+          label="Recipe"
+          isInitiallyOpen={!source?.recipeId}
+          onSelect={prefillCount}
+        />
+        <FieldRow>
+          <CountField control={control} name="plannedCount" label="Number of candles" />
+          <CountField
+            control={control}
+            name="cureDays"
+            label="Cure days"
+            placeholder={String(defaultCureDays)}
+          />
+        </FieldRow>
+        <DateField control={control} name="pourDate" label="Pour date" />
+      </Card>
+      {preview && (
+        <>
+          <NeedsList title="Materials needed" preview={preview} />
+          <ItemGroup>
+            <ValueRow
+              isTotal
+              title="Estimated cost"
+              value={formatCurrency(preview.totalCost)}
+              valueCaption={`${formatCurrency(preview.unitCost)} per candle`}
+            />
+          </ItemGroup>
+        </>
+      )}
+      {recipe && <ProductionLimitRow formula={recipe} />}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import * as z from 'zod/mini';
+
+import {
+  correctPour,
+  findCostOmissions,
+  getBatchName,
+  getRow,
+  pourBatch,
+  previewPour,
+  type Batch,
+} from '@/domain';
+import { createQuantityInput, type NumberSchemas } from '@/forms/number-schemas';
+import { dateInputSchema } from '@/forms/text-schemas';
+import { useCommandPreview } from '@/hooks/use-command';
+import { useToday } from '@/hooks/use-current-time';
+import { useEditor } from '@/hooks/use-editor';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTables } from '@/hooks/use-tables';
+
+import { CountField, DateField, EditorScreen, QuantityField } from '../editors';
+import { INCOMPLETE_COST_LABEL } from '../recipes/cost-lines';
+import { Banner, Card } from '../ui';
+import { NeedsList } from './needs-list';
+import { useCureReminderOffer } from './use-cure-reminder-offer';
+
+function createSchema(numbers: NumberSchemas) {
+  return z.object({
+    actualCount: numbers.candleCount,
+    wasteG: numbers.quantityOrZero,
+    pourDate: dateInputSchema,
+  });
+}
+
+/** Pours a planned batch, or corrects the pour of a produced one. */
+export function PourEditor({ batch }: { batch: Batch }) {
+  const tables = useTables();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { id } = batch;
+  const { offerCureReminder } = useCureReminderOffer(id);
+  const [isCorrection] = useState(batch.status !== 'planned');
+  const command = isCorrection ? correctPour : pourBatch;
+  const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
+    actualCount: String(batch.actualCount ?? batch.plannedCount),
+    wasteG: createQuantityInput(formatter, 'g', batch.wasteG),
+    pourDate: !isCorrection && batch.pourDate > today ? today : batch.pourDate,
+  });
+  const pour = schema.safeParse(values).data;
+  const previewTables = useCommandPreview(command, pour && { id, ...pour });
+  const poured = previewTables && getRow(previewTables, 'batches', id);
+
+  function savePour(fields: z.output<typeof schema>) {
+    const change = runAndClose(
+      command,
+      { id, ...fields },
+      {
+        navigate: () => router.dismissTo(`/batches/${id}`),
+        message: isCorrection ? 'Pour corrected' : undefined,
+        getErrorField: ({ code }) => code === 'count_below_used' && 'actualCount',
+      },
+    );
+    if (change && !isCorrection) void offerCureReminder();
+  }
+
+  return (
+    <EditorScreen
+      title={isCorrection ? 'Correct pour' : 'Record the pour'}
+      subtitle={getBatchName(tables, batch)}
+      form={form}
+      saveLabel={isCorrection ? 'Save' : 'Mark poured'}
+      summary={{
+        label: findCostOmissions(poured?.recipeSnapshot)
+          ? INCOMPLETE_COST_LABEL
+          : 'Cost per candle',
+        value: poured && formatter.formatCurrency(poured.unitCost ?? 0),
+      }}
+      onSave={savePour}
+    >
+      <Card>
+        <CountField control={control} name="actualCount" label="Candles made" />
+        <QuantityField
+          control={control}
+          name="wasteG"
+          label="Wasted wax (optional)"
+          hint="Spills and what stayed in the pot."
+        />
+        <DateField control={control} name="pourDate" label="Pour date" />
+      </Card>
+      {isCorrection && (
+        <Banner
+          accent="primary"
+          message="Stock and cost are worked out again with the recipe and prices saved with this batch."
+        />
+      )}
+      {!isCorrection && pour && poured && (
+        <NeedsList
+          title="Taken from stock"
+          preview={previewPour(tables, {
+            batchId: id,
+            recipe: getRow(tables, 'recipes', batch.recipeId),
+            count: pour.actualCount,
+            wasteG: pour.wasteG,
+          })}
+        />
+      )}
+    </EditorScreen>
+  );
+}

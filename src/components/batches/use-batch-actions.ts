@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+
+import { useRuntime } from '@/context/runtime';
+import {
+  cancelBatch,
+  countSoldUnits,
+  markBatchCured,
+  type Batch,
+  type BatchStatus,
+} from '@/domain';
+import { openLimitedEditor } from '@/hooks/navigation';
+import { useCommand } from '@/hooks/use-command';
+import { useTables } from '@/hooks/use-tables';
+import { formatCount } from '@/wording/phrases';
+
+import type { MenuAction } from '../ui';
+import { useCureReminderOffer } from './use-cure-reminder-offer';
+
+/** Returns the actions that the batch's status allows. The first is its next step. */
+export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
+  const { overlays } = useRuntime();
+  const tables = useTables();
+  const runCommand = useCommand();
+  const { id, status } = batch;
+  const { findOfferedReminder, offerCureReminder } = useCureReminderOffer(id);
+
+  async function confirmSoldOut() {
+    const choice = await overlays.showDialog({
+      title: `${formatCount(batch.unitsRemaining, 'candle')} left`,
+      message: 'Say where they went, so that your profit stays right.',
+      actions: [
+        { value: 'sale', label: 'Record their sale' },
+        { value: 'write_off', label: 'Write them off', variant: 'tinted' },
+      ],
+    });
+    if (choice === 'sale') router.push(`/sales/new?batchId=${id}&qty=${batch.unitsRemaining}`);
+    if (choice === 'write_off') router.push(`/batches/${id}/write-off?remainderReason=other`);
+  }
+
+  async function confirmCancel() {
+    const hasUsedMaterials = batch.recipeSnapshot !== undefined;
+    const cancelAction = { value: 'cancel', label: 'Cancel batch', variant: 'danger' } as const;
+    const choice = await overlays.showDialog({
+      title: 'Cancel this batch?',
+      message: hasUsedMaterials
+        ? 'Its materials return to stock, as if it had never been poured. If the candles were ruined, write them off instead.'
+        : 'It stays in your list as cancelled. Your materials don’t change.',
+      actions: hasUsedMaterials
+        ? [{ value: 'write_off', label: 'Write off instead', variant: 'tinted' }, cancelAction]
+        : [cancelAction],
+      dismissLabel: 'Keep batch',
+    });
+    if (choice === 'cancel')
+      runCommand(cancelBatch, { id }, { message: 'Batch cancelled', canUndo: true });
+    if (choice === 'write_off')
+      router.push(`/batches/${id}/write-off?remainderReason=failed_batch`);
+  }
+
+  const edit = {
+    label: batch.recipeSnapshot ? 'Correct pour' : 'Edit batch',
+    onPress: () => router.push(`/batches/${id}/edit`),
+  };
+  const sell = { label: 'Record sale', onPress: () => router.push(`/sales/new?batchId=${id}`) };
+  const makeAgain = {
+    label: 'Make again',
+    onPress: () => router.push(`/batches/new?sourceId=${id}`),
+  };
+  const openRecipe = {
+    label: 'Open recipe',
+    onPress: () => router.push(`/recipes/${batch.recipeId}`),
+  };
+  const remind = findOfferedReminder()
+    ? { label: 'Remind me when cured', onPress: offerCureReminder }
+    : {
+        label: 'Add reminder',
+        onPress: () => openLimitedEditor(tables, 'reminder_limit', `/reminders/new?batchId=${id}`),
+      };
+  const cancel: MenuAction[] =
+    countSoldUnits(batch) === 0
+      ? [{ label: 'Cancel batch', variant: 'danger', onPress: confirmCancel }]
+      : [];
+  const inStockActions = [
+    { label: 'Write off', onPress: () => router.push(`/batches/${id}/write-off`) },
+    { label: 'Mark sold out', onPress: confirmSoldOut },
+    edit,
+    makeAgain,
+    remind,
+    ...cancel,
+  ];
+  const actionsByStatus: Record<BatchStatus, [MenuAction, ...MenuAction[]]> = {
+    planned: [
+      { label: 'Mark poured', onPress: () => router.push(`/batches/${id}/pour`) },
+      edit,
+      openRecipe,
+      remind,
+      ...cancel,
+    ],
+    poured: [
+      {
+        label: 'Mark cured',
+        onPress: () =>
+          runCommand(markBatchCured, { id }, { message: 'Marked cured', canUndo: true }),
+      },
+      sell,
+      ...inStockActions,
+    ],
+    cured: [sell, ...inStockActions],
+    sold_out: [makeAgain, edit, openRecipe, remind],
+    cancelled: [makeAgain, openRecipe],
+  };
+  return actionsByStatus[status];
+}

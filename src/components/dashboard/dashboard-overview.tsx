@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+
+import { SPACING } from '@/constants/theme';
+import { calculateProfit, hasRecords } from '@/domain';
+import { useTables } from '@/hooks/use-tables';
+
+import { NO_MATERIALS } from '../inventory/inventory-list';
+import { EstimateNotes } from '../profit/estimate-notes';
+import { PeriodControl, usePeriodSelection } from '../profit/period-control';
+import { AppText, Button, EmptyView, ScrollScreen } from '../ui';
+import { AttentionLists } from './attention-lists';
+import { NextStep } from './next-step';
+import { ProfitChart } from './profit-chart';
+import { ShortcutRow } from './shortcut-row';
+import { SummaryCard } from './summary-card';
+
+export function DashboardOverview() {
+  const tables = useTables();
+  const selection = usePeriodSelection({ isCustomAllowed: tables.entitlement.isPro });
+  const { choice, period } = selection;
+  const estimate = useMemo(() => calculateProfit(tables, period), [tables, period]);
+  return (
+    <ScrollScreen
+      title="Pourbook"
+      placement="tab"
+      footer={
+        <AppText
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={{ padding: SPACING.xs }}
+        >
+          Estimates only — not financial or tax advice.
+        </AppText>
+      }
+    >
+      <PeriodControl selection={selection} />
+      <SummaryCard
+        estimate={estimate}
+        period={period}
+        onOpenReport={() => router.push({ pathname: '/report', params: { choice, ...period } })}
+      />
+      {hasRecords(tables) ? (
+        <>
+          <EstimateNotes estimate={estimate} period={period} />
+          <ShortcutRow />
+          <NextStep />
+          <ProfitChart period={period} />
+          <AttentionLists />
+        </>
+      ) : (
+        <>
+          <EmptyView {...NO_MATERIALS} />
+          <Button
+            label="New phone? Restore a backup"
+            variant="tinted"
+            style={{ alignSelf: 'center' }}
+            onPress={() => router.push('/backup')}
+          />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import type { FieldFrameProps } from '../ui';
+
+/** Props that bind a labeled control to the form field at `name`, whose type must be `Value`. */
+export interface FieldBinding<Values extends FieldValues, Value> extends Omit<
+  FieldFrameProps,
+  'error'
+> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPathByValue<Values, Value>;
+}
+
+export function useFieldBinding<Values extends FieldValues, Value>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldBinding<Values, Value>) {
+  const { field, fieldState } = useController({ control, name });
+  const frameProps: FieldFrameProps = { label, hint, error: fieldState.error?.message };
+  return {
+    value: field.value as Value,
+    setValue: field.onChange as (value: Value) => void,
+    frameProps,
+  };
+}

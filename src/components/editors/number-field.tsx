@@ -1,0 +1,50 @@
+import type { FieldValues } from 'react-hook-form';
+
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { AppText, type TextBoxProps } from '../ui';
+import type { FieldBinding } from './field-binding';
+import { TextInputField } from './text-input-field';
+
+type NumberFieldProps<Values extends FieldValues> = FieldBinding<Values, string> & TextBoxProps;
+
+export const NUMERIC_INPUT_PROPS: TextBoxProps = {
+  inputMode: 'decimal',
+  selectTextOnFocus: true,
+  autoCorrect: false,
+  autoComplete: 'off',
+};
+
+/** Holds the text as typed. The editor's schema converts it with `createNumberSchemas`. */
+export function NumberField<Values extends FieldValues>({
+  prefix,
+  suffix,
+  ...props
+}: NumberFieldProps<Values> & { prefix?: string; suffix?: string }) {
+  const renderAffix = (text?: string) =>
+    text !== undefined && <AppText color="secondary">{text}</AppText>;
+  return (
+    <TextInputField
+      {...NUMERIC_INPUT_PROPS}
+      leading={renderAffix(prefix)}
+      trailing={renderAffix(suffix)}
+      {...props}
+    />
+  );
+}
+
+export function AmountField<Values extends FieldValues>(props: NumberFieldProps<Values>) {
+  const { currencySymbol, isSymbolTrailing } = useFormatter().options;
+  return (
+    <NumberField
+      {...(isSymbolTrailing ? { suffix: currencySymbol } : { prefix: currencySymbol })}
+      {...props}
+    />
+  );
+}
+
+export function CountField<Values extends FieldValues>(
+  props: NumberFieldProps<Values> & { suffix?: string },
+) {
+  return <NumberField inputMode="numeric" {...props} />;
+}

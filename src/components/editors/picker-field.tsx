@@ -1,0 +1,107 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { INPUT_FONT, SPACING } from '@/constants/theme';
+import { useRuntime } from '@/context/runtime';
+
+import {
+  AppText,
+  FieldFrame,
+  Icon,
+  IconAction,
+  InputBox,
+  OptionSheet,
+  Row,
+  TouchTarget,
+  type SheetOption,
+} from '../ui';
+import { useFieldBinding, type FieldBinding } from './field-binding';
+
+export interface PickerBinding<Values extends FieldValues> extends FieldBinding<Values, string> {
+  /** Adds a "None" option with the empty value. */
+  isOptional?: boolean;
+  isInitiallyOpen?: boolean;
+  onSelect?(value: string): void;
+  /** Shows a button that removes the line that the picker belongs to. */
+  onRemove?(): void;
+}
+
+interface PickerFieldProps<Values extends FieldValues> extends PickerBinding<Values> {
+  options: readonly SheetOption[];
+  /** Opens an editor for a record with `id`. The picker selects it once it appears in `options`. */
+  creation?: { label: string; openEditor(id: string, name: string): void };
+}
+
+export function PickerField<Values extends FieldValues>({
+  options,
+  creation,
+  isOptional,
+  isInitiallyOpen = false,
+  onSelect,
+  onRemove,
+  ...binding
+}: PickerFieldProps<Values>) {
+  const { generateId } = useRuntime();
+  const { value, setValue, frameProps } = useFieldBinding<Values, string>(binding);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const pendingId = useRef<string>(undefined);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  const text = selectedLabel ?? (isOptional ? 'None' : 'Choose');
+
+  function selectValue(selected: string) {
+    pendingId.current = undefined;
+    setValue(selected);
+    onSelect?.(selected);
+  }
+
+  function startCreation(name: string) {
+    pendingId.current = generateId();
+    creation?.openEditor(pendingId.current, name);
+  }
+
+  useEffect(() => {
+    const created = options.find((option) => option.value === pendingId.current);
+    if (created) selectValue(created.value);
+  });
+
+  return (
+    <FieldFrame {...frameProps}>
+      <Row gap="sm">
+        <TouchTarget
+          aria-label={`${binding.label}, ${text}`}
+          onPress={() => setIsOpen(true)}
+          style={{ flex: 1 }}
+        >
+          <InputBox hasError={frameProps.error !== undefined}>
+            <AppText
+              color={selectedLabel ? 'text' : 'secondary'}
+              style={[INPUT_FONT, { flex: 1, paddingVertical: SPACING.sm }]}
+            >
+              {text}
+            </AppText>
+            <Icon name="chevron-down" size={16} />
+          </InputBox>
+        </TouchTarget>
+        {onRemove && (
+          <IconAction
+            icon="trash-outline"
+            accent="danger"
+            label={`Remove ${selectedLabel ?? 'line'}`}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      {isOpen && (
+        <OptionSheet
+          title={binding.label}
+          options={isOptional && value ? [{ value: '', label: 'None' }, ...options] : options}
+          selectedValue={value}
+          isSearchable
+          createAction={creation && { label: creation.label, onPress: startCreation }}
+          onSelect={selectValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import {
+  calculateCategoryTotals,
+  calculateExpenseTotal,
+  type Expense,
+  type ExpenseCategory,
+} from '@/domain';
+import { useFormatter } from '@/hooks/use-formatter';
+import { EXPENSE_CATEGORY_LABELS } from '@/wording/labels';
+
+import { ItemGroup, ValueRow } from '../ui';
+
+export function CategoryBreakdown({
+  expenses,
+  onSelect,
+}: {
+  expenses: readonly Expense[];
+  onSelect(category: ExpenseCategory): void;
+}) {
+  const { formatCurrency } = useFormatter();
+  const total = calculateExpenseTotal(expenses);
+  return (
+    <ItemGroup>
+      {calculateCategoryTotals(expenses).map(({ category, amount }) => (
+        <ValueRow
+          key={category}
+          title={EXPENSE_CATEGORY_LABELS[category]}
+          value={formatCurrency(amount)}
+          ratio={amount / total}
+          onPress={() => onSelect(category)}
+        />
+      ))}
+    </ItemGroup>
+  );
+}

@@ -1,0 +1,151 @@
+import { useState } from 'react';
+
+import { SPACING } from '@/constants/theme';
+import { useRuntime } from '@/context/runtime';
+import { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from '@/domain';
+import { useAsyncTask } from '@/hooks/use-async-task';
+import { formatFileTimestamp } from '@/lib/calendar';
+import type { TextFile } from '@/services/types';
+import { TABLE_LABELS } from '@/wording/labels';
+import { formatCount, formatPeriod } from '@/wording/phrases';
+
+import { PeriodControl, usePeriodSelection } from '../profit/period-control';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  CheckboxItem,
+  Column,
+  IconAction,
+  ItemGroup,
+  ListItem,
+  Row,
+  ScrollScreen,
+  Section,
+  TapGuard,
+} from '../ui';
+
+const WRITE_FAILURE_MESSAGE = 'Couldn’t write the file. Free up some space and try again.';
+
+export function ExportScreen() {
+  const { services, records, overlays } = useRuntime();
+  const { isRunning, runTask } = useAsyncTask();
+  const selection = usePeriodSelection({ initialChoice: 'all_time', isCustomAllowed: true });
+  const [selectedNames, setSelectedNames] = useState<readonly ExportName[]>(EXPORT_NAMES);
+  const [files, setFiles] = useState<(CsvFile & TextFile)[]>([]);
+  const isEverythingSelected = selectedNames.length === EXPORT_NAMES.length;
+
+  async function exportFiles() {
+    if (selection.isReversed)
+      return overlays.showToast({ message: 'The To date is before the From date.', isError: true });
+    const timestamp = formatFileTimestamp(services.clock.getNow());
+    const built = buildCsvFiles(records.getTables(), selectedNames, selection.period).map(
+      (file) => ({
+        ...file,
+        name: `pourbook-${file.exportName.replace('_', '-')}-${timestamp}.csv`,
+        mimeType: 'text/csv' as const,
+      }),
+    );
+    if (built.length > 1) return setFiles(built);
+    return built[0]
+      ? services.files.shareFile(built[0])
+      : overlays.showToast({ message: 'Nothing to export', isError: true });
+  }
+
+  async function saveAllFiles() {
+    if (await services.files.saveFilesToDirectory(files))
+      overlays.showToast({ message: `${files.length} files saved` });
+  }
+
+  if (files.length > 0) {
+    return (
+      <ScrollScreen
+        title="Your files"
+        subtitle={formatPeriod(selection.period)}
+        footer={
+          <ActionBar>
+            <Button label="Change" variant="tinted" onPress={() => setFiles([])} />
+            <Button
+              label="Save all"
+              isFlexible
+              isBusy={isRunning}
+              onPress={() =>
+                runTask('Couldn’t save every file there. Try another folder.', saveAllFiles)
+              }
+            />
+            <TapGuard />
+          </ActionBar>
+        }
+      >
+        <ItemGroup>
+          {files.map((file) => (
+            <Row key={file.name} style={{ paddingRight: SPACING.md }}>
+              <Column isFlexible>
+                <ListItem
+                  icon="document-text"
+                  title={TABLE_LABELS[file.exportName]}
+                  caption={formatCount(file.rowCount, 'row')}
+                />
+              </Column>
+              <IconAction
+                icon="share-outline"
+                accent="primary"
+                label={`Share ${TABLE_LABELS[file.exportName]}`}
+                onPress={() => runTask(WRITE_FAILURE_MESSAGE, () => services.files.shareFile(file))}
+              />
+            </Row>
+          ))}
+        </ItemGroup>
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      title="Export"
+      subtitle="CSV files for your spreadsheet or accountant"
+      footer={
+        <ActionBar>
+          <Button
+            label="Export"
+            isFlexible
+            isBusy={isRunning}
+            onPress={() => runTask(WRITE_FAILURE_MESSAGE, exportFiles)}
+          />
+        </ActionBar>
+      }
+    >
+      <PeriodControl
+        choices={['all_time', 'this_month', 'this_year', 'custom']}
+        selection={selection}
+      />
+      <Section
+        title="Include"
+        action={{
+          label: isEverythingSelected ? 'Select none' : 'Select all',
+          onPress: () => setSelectedNames(isEverythingSelected ? [] : EXPORT_NAMES),
+        }}
+      >
+        <ItemGroup>
+          {EXPORT_NAMES.map((name) => (
+            <CheckboxItem
+              key={name}
+              label={TABLE_LABELS[name]}
+              isChecked={selectedNames.includes(name)}
+              onPress={() =>
+                setSelectedNames(
+                  EXPORT_NAMES.filter(
+                    (other) => selectedNames.includes(other) !== (other === name),
+                  ),
+                )
+              }
+            />
+          ))}
+        </ItemGroup>
+        <AppText variant="caption">
+          Materials and recipes are exported whole, whatever the dates.
+        </AppText>
+      </Section>
+    </ScrollScreen>
+  );
+}

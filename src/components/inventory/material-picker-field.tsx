@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useWatch, type FieldValues } from 'react-hook-form';
+
+import type { MaterialCategory } from '@/domain';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTables } from '@/hooks/use-tables';
+import { sortByName } from '@/lib/text-search';
+
+import { PickerField, type PickerBinding } from '../editors';
+
+interface MaterialPickerFieldProps<Values extends FieldValues> extends PickerBinding<Values> {
+  category?: MaterialCategory;
+  /** The category that a material created from the picker starts with. */
+  initialCategory?: MaterialCategory;
+}
+
+/** Offers active materials, plus the selected one even if it was archived or recategorized. */
+export function MaterialPickerField<Values extends FieldValues>({
+  category,
+  initialCategory = category,
+  ...binding
+}: MaterialPickerFieldProps<Values>) {
+  const { materials } = useTables();
+  const { formatQuantity } = useFormatter();
+  const selectedId: string = useWatch({ control: binding.control, name: binding.name });
+  const options = useMemo(
+    () =>
+      sortByName(materials)
+        .filter(
+          (material) =>
+            material.id === selectedId ||
+            (!material.archived && (!category || material.category === category)),
+        )
+        .map(({ id, name, onHand, unit }) => ({
+          value: id,
+          label: name,
+          caption: `${formatQuantity(onHand, unit)} on hand`,
+        })),
+    [materials, selectedId, category, formatQuantity],
+  );
+  return (
+    <PickerField
+      {...binding}
+      options={options}
+      creation={{
+        label: 'New material',
+        openEditor: (id, name) =>
+          router.push({
+            pathname: '/materials/new',
+            params: { newId: id, name, category: initialCategory },
+          }),
+      }}
+    />
+  );
+}

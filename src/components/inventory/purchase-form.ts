@@ -1,0 +1,19 @@
+import * as z from 'zod/mini';
+
+import type { NumberSchemas } from '@/forms/number-schemas';
+import { createSelectionSchema, dateInputSchema } from '@/forms/text-schemas';
+
+export function createPurchaseSchema(numbers: NumberSchemas) {
+  return z.object({
+    lines: z.array(
+      z.object({
+        id: z.string(),
+        materialId: createSelectionSchema('Choose a material.'),
+        quantity: numbers.positiveQuantity,
+        totalCost: numbers.amount,
+      }),
+    ),
+    shippingAndTax: numbers.amountOrZero,
+    date: dateInputSchema,
+  });
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { findCostOmissions, isProduced } from '@/domain';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useTables } from '@/hooks/use-tables';
+import { formatDate } from '@/lib/calendar';
+import { joinCaption } from '@/wording/phrases';
+
+import { ExpandableGroup, ListItem, Section } from '../ui';
+import { INCOMPLETE_COST_LABEL } from './cost-lines';
+
+export const RecipeHistory = memo(function RecipeHistory({ recipeId }: { recipeId: string }) {
+  const { formatCurrency } = useFormatter();
+  const batches = useTables().batches.filter(
+    (batch) => batch.recipeId === recipeId && isProduced(batch),
+  );
+  if (batches.length === 0) return null;
+  return (
+    <Section title="Past batches" value={String(batches.length)}>
+      <ExpandableGroup
+        items={batches.toReversed()}
+        renderItem={(batch) => (
+          <ListItem
+            key={batch.id}
+            title={joinCaption(`#${batch.batchNumber}`, formatDate(batch.pourDate))}
+            caption={batch.rating ? `Rated ${batch.rating} of 5` : 'Not rated'}
+            note={batch.resultNotes}
+            value={formatCurrency(batch.unitCost ?? 0)}
+            valueCaption={
+              findCostOmissions(batch.recipeSnapshot) ? INCOMPLETE_COST_LABEL : 'cost each'
+            }
+            onPress={() => router.push(`/batches/${batch.id}`)}
+          />
+        )}
+      />
+    </Section>
+  );
+});

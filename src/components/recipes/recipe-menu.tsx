@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+
+import { removeRecipe, setRecipeArchived, type Recipe } from '@/domain';
+import { openLimitedEditor } from '@/hooks/navigation';
+import { useArchiving } from '@/hooks/use-archiving';
+import type { useCommand } from '@/hooks/use-command';
+import { useTables } from '@/hooks/use-tables';
+
+import { MenuButton } from '../ui';
+
+/** Actions that leave the editor replace it, which triggers its prompt about unsaved changes. */
+export function RecipeMenu({
+  recipe,
+  runAndClose,
+}: {
+  recipe: Recipe;
+  runAndClose: ReturnType<typeof useCommand>;
+}) {
+  const tables = useTables();
+  const { archiveAction, offerArchive } = useArchiving(setRecipeArchived, recipe);
+  const { id } = recipe;
+  return (
+    <MenuButton
+      title={recipe.name}
+      actions={[
+        { label: 'Plan a batch', onPress: () => router.replace(`/batches/new?recipeId=${id}`) },
+        {
+          label: 'Duplicate',
+          onPress: () =>
+            openLimitedEditor(tables, 'recipe_limit', `/recipes/new?sourceId=${id}`, 'replace'),
+        },
+        archiveAction,
+        {
+          label: 'Delete',
+          variant: 'danger',
+          onPress: () =>
+            runAndClose(
+              removeRecipe,
+              { id },
+              { message: 'Recipe deleted', canUndo: true, onRefusal: offerArchive },
+            ),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useWatch, type FieldValues } from 'react-hook-form';
+
+import { openLimitedEditor } from '@/hooks/navigation';
+import { useTables } from '@/hooks/use-tables';
+import { sortByName } from '@/lib/text-search';
+
+import { PickerField, type PickerBinding } from '../editors';
+
+/** Offers active recipes, plus the selected one even if it was archived. */
+export function RecipePickerField<Values extends FieldValues>(binding: PickerBinding<Values>) {
+  const tables = useTables();
+  const selectedId: string = useWatch({ control: binding.control, name: binding.name });
+  const recipes = sortByName(
+    tables.recipes.filter(({ id, archived }) => !archived || id === selectedId),
+  );
+  return (
+    <PickerField
+      {...binding}
+      options={recipes.map(({ id, name }) => ({ value: id, label: name }))}
+      creation={{
+        label: 'New recipe',
+        openEditor: (newId, name) =>
+          openLimitedEditor(tables, 'recipe_limit', {
+            pathname: '/recipes/new',
+            params: { newId, name },
+          }),
+      }}
+    />
+  );
+}

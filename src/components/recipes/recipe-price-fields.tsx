@@ -1,0 +1,53 @@
+import { useState } from 'react';
+
+import type { calculateRecipeCosting } from '@/domain';
+import { useFormatter } from '@/hooks/use-formatter';
+
+import { AmountField } from '../editors';
+import { Button, Card, Section } from '../ui';
+import { PriceHelper } from './price-helper';
+import type { RecipeFormApi } from './recipe-form';
+
+export function RecipePriceFields({
+  form,
+  costing,
+}: {
+  form: RecipeFormApi;
+  costing?: ReturnType<typeof calculateRecipeCosting>;
+}) {
+  const { formatAmountInput } = useFormatter();
+  const [isHelperOpen, setIsHelperOpen] = useState(false);
+  return (
+    <Section title="Price">
+      <Card>
+        <AmountField
+          control={form.control}
+          name="defaultPrice"
+          label="Selling price (optional)"
+          hint="Filled in for you on each new sale."
+        />
+        {costing && !isHelperOpen && (
+          <Button
+            label="Suggest a price"
+            icon="calculator"
+            variant="tinted"
+            onPress={() => setIsHelperOpen(true)}
+          />
+        )}
+        {costing && isHelperOpen && (
+          <PriceHelper
+            unitCost={costing.unitCost}
+            isCostIncomplete={costing.omissions !== undefined}
+            onAccept={(price) => {
+              form.setValue('defaultPrice', formatAmountInput(price), {
+                shouldDirty: true,
+                shouldValidate: true,
+              });
+              setIsHelperOpen(false);
+            }}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,177 @@
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import * as z from 'zod/mini';
+
+import { MAX_TITLE_LENGTH } from '@/constants/limits';
+import {
+  DEFAULT_REMINDER_TIME,
+  endReminder,
+  findRow,
+  getBatchName,
+  removeReminder,
+  reopenReminder,
+  REPEAT_VALUES,
+  saveReminder,
+  type Reminder,
+} from '@/domain';
+import { createRequiredTextSchema, dateInputSchema } from '@/forms/text-schemas';
+import { useCommand } from '@/hooks/use-command';
+import { useNow } from '@/hooks/use-current-time';
+import { useEditor } from '@/hooks/use-editor';
+import { useRecordId } from '@/hooks/use-record-id';
+import { useTables } from '@/hooks/use-tables';
+import { getDatePart, getTimePart, shiftDate } from '@/lib/calendar';
+import { sortByName } from '@/lib/text-search';
+import { listOptions, REPEAT_LABELS } from '@/wording/labels';
+
+import {
+  ChoiceField,
+  DateField,
+  DeleteAction,
+  EditorScreen,
+  PickerField,
+  TextInputField,
+} from '../editors';
+import { Banner, Button, Card } from '../ui';
+
+function createSchema() {
+  return z.object({
+    title: createRequiredTextSchema(MAX_TITLE_LENGTH, 'Enter a title.'),
+    date: dateInputSchema,
+    time: z.string(),
+    repeat: z.enum(REPEAT_VALUES),
+    linkedId: z.string(),
+  });
+}
+
+export function ReminderEditor({
+  reminder,
+  prefill,
+}: {
+  reminder?: Reminder;
+  prefill?: Pick<Reminder, 'batchId' | 'materialId'>;
+}) {
+  const tables = useTables();
+  const runCommand = useCommand();
+  const now = useNow();
+  const id = useRecordId(reminder?.id);
+  const { batchId, materialId } = reminder ?? prefill ?? {};
+  const material = findRow(tables, 'materials', materialId);
+  const { form, control, values, runAndClose } = useEditor(createSchema, {
+    title: reminder?.title ?? (material ? `Restock ${material.name}` : ''),
+    date: getDatePart(reminder?.fireAt ?? shiftDate(now, 1, 'day')),
+    time: reminder ? getTimePart(reminder.fireAt) : DEFAULT_REMINDER_TIME,
+    repeat: reminder?.repeat ?? 'none',
+    linkedId: batchId ?? materialId ?? '',
+  });
+  const linkOptions = useMemo(
+    () => [
+      ...sortByName(tables.materials)
+        .filter((row) => !row.archived || row.id === materialId)
+        .map((row) => ({ value: row.id, label: row.name, caption: 'Material' })),
+      ...tables.batches
+        .toReversed()
+        .map((row) => ({ value: row.id, label: getBatchName(tables, row), caption: 'Batch' })),
+    ],
+    [tables, materialId],
+  );
+
+  return (
+    <EditorScreen
+      title={reminder ? 'Edit reminder' : 'Add reminder'}
+      form={form}
+      onSave={({ title, date, time, repeat, linkedId }) =>
+        runAndClose(
+          saveReminder,
+          {
+            id,
+            title,
+            repeat,
+            fireAt: `${date}T${time}`,
+            batchId: findRow(tables, 'batches', linkedId)?.id,
+            materialId: findRow(tables, 'materials', linkedId)?.id,
+          },
+          { message: 'Reminder saved' },
+        )
+      }
+      headerActions={
+        reminder && (
+          <DeleteAction
+            label="Delete reminder"
+            onPress={() =>
+              runAndClose(removeReminder, { id }, { message: 'Reminder deleted', canUndo: true })
+            }
+          />
+        )
+      }
+      secondaryButton={
+        reminder &&
+        reminder.repeat !== 'none' &&
+        !reminder.done && (
+          <Button
+            label="Stop repeating"
+            variant="danger"
+            onPress={() =>
+              runAndClose(endReminder, { id }, { message: 'Reminder stopped', canUndo: true })
+            }
+          />
+        )
+      }
+    >
+      {reminder?.done && (
+        <Banner
+          message="This reminder is done and won’t alert you."
+          action={{ label: 'Reopen', onPress: () => runCommand(reopenReminder, { id }) }}
+        />
+      )}
+      <Card>
+        <TextInputField
+          control={control}
+          name="title"
+          label="Title"
+          autoFocus={!reminder && !material}
+        />
+        <DateField
+          control={control}
+          name="date"
+          label="Date"
+          hint={
+            values.repeat === 'none' && `${values.date}T${values.time}` <= now
+              ? 'This time has already passed.'
+              : undefined
+          }
+        />
+        <DateField
+          control={control}
+          name="time"
+          label="Time"
+          mode="time"
+          hint={
+            Platform.OS === 'android'
+              ? 'Android may deliver it late, by an hour or more, to save battery.'
+              : undefined
+          }
+        />
+        {reminder?.kind === 'cure_ready' ? (
+          <Banner accent="primary" message="The batch is marked cured at this time." />
+        ) : (
+          <>
+            <ChoiceField
+              control={control}
+              name="repeat"
+              label="Repeat"
+              options={listOptions(REPEAT_LABELS)}
+            />
+            <PickerField
+              control={control}
+              name="linkedId"
+              label="Batch or material"
+              options={linkOptions}
+              isOptional
+            />
+          </>
+        )}
+      </Card>
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { listReminderStatuses, type ReminderStatus } from '@/domain';
+import { openLimitedEditor } from '@/hooks/navigation';
+import { useNow } from '@/hooks/use-current-time';
+import { useTables } from '@/hooks/use-tables';
+
+import { ListScreen } from '../ui';
+import { NotificationBanner } from './notification-banner';
+import { ReminderItem } from './reminder-item';
+
+export function ReminderList() {
+  const tables = useTables();
+  const statuses = listReminderStatuses(tables.reminders, useNow());
+  const filterByState = (state: ReminderStatus['state']) =>
+    statuses.filter((status) => status.state === state);
+  const action = {
+    label: 'Add reminder',
+    onPress: () => openLimitedEditor(tables, 'reminder_limit', '/reminders/new'),
+  };
+  return (
+    <ListScreen
+      title="Reminders"
+      header={<NotificationBanner />}
+      sections={[
+        { key: 'Overdue', items: filterByState('overdue') },
+        { key: 'Upcoming', items: filterByState('upcoming') },
+        { key: 'Done', items: filterByState('done').reverse() },
+      ]}
+      getItemKey={({ reminder }) => reminder.id}
+      renderItem={(status) => <ReminderItem status={status} />}
+      emptyView={{
+        icon: 'notifications',
+        title: 'No reminders yet',
+        message: 'Get a nudge when a batch has cured or it’s time to restock.',
+        action,
+      }}
+      addAction={action}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+
+import { ItemGroup, ListItem, ScrollScreen, Section } from '../ui';
+
+const MENU_GROUPS = {
+  Business: [
+    {
+      title: 'Sales',
+      caption: 'Everything you’ve sold',
+      icon: 'cash',
+      accent: 'success',
+      href: '/sales',
+    },
+    {
+      title: 'Expenses',
+      caption: 'Booth fees, tools and more',
+      icon: 'wallet',
+      accent: 'warning',
+      href: '/expenses',
+    },
+    {
+      title: 'Profit report',
+      caption: 'By recipe and channel',
+      icon: 'pie-chart',
+      accent: 'primary',
+      href: '/report',
+    },
+    {
+      title: 'Reminders',
+      caption: 'Curing, restocking and markets',
+      icon: 'notifications',
+      accent: 'danger',
+      href: '/reminders',
+    },
+  ],
+  'Your records': [
+    {
+      title: 'Export',
+      caption: 'CSV files for a spreadsheet',
+      icon: 'document-text',
+      accent: 'success',
+      href: '/export',
+    },
+    {
+      title: 'Backup and restore',
+      caption: 'Keep a copy off this phone',
+      icon: 'save',
+      accent: 'primary',
+      href: '/backup',
+    },
+  ],
+  App: [
+    {
+      title: 'Pourbook Pro',
+      caption: 'Your plan and subscription',
+      icon: 'sparkles',
+      accent: 'warning',
+      href: '/pro',
+    },
+    {
+      title: 'Settings',
+      caption: 'Currency, units and privacy',
+      icon: 'settings',
+      accent: 'secondary',
+      href: '/settings',
+    },
+  ],
+} as const;
+
+export function MoreMenu() {
+  return (
+    <ScrollScreen title="More" placement="tab">
+      {Object.entries(MENU_GROUPS).map(([title, items]) => (
+        <Section key={title} title={title}>
+          <ItemGroup>
+            {items.map(({ href, ...item }) => (
+              <ListItem key={href} {...item} onPress={() => router.push(href)} />
+            ))}
+          </ItemGroup>
+        </Section>
+      ))}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,120 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CONTENT_FRAME, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+
+import { Button, type LabeledAction } from './button';
+import { CardSegment } from './card';
+import { EmptyView, type EmptyViewProps } from './empty-view';
+import { Column } from './layout';
+import { Screen, type ScreenProps } from './screen';
+import { SectionTitle, type SectionTitleProps } from './section';
+
+export interface ListSection<Item> {
+  key: string;
+  items: readonly Item[];
+}
+
+interface ListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
+  sections: readonly ListSection<Item>[];
+  getItemKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  /** Called only for visible sections. Defaults to the key; a section with an empty key has no title. */
+  getSectionTitle?(section: ListSection<Item>): SectionTitleProps;
+  header?: ReactNode;
+  emptyView: EmptyViewProps;
+  /** Shown as a floating button, unless the empty view is showing its own action. */
+  addAction?: LabeledAction;
+}
+
+/** `itemIndex` is -1 for a section's title. */
+function flattenSections<Item>(sections: readonly ListSection<Item>[]) {
+  const entries: { section: ListSection<Item>; itemIndex: number }[] = [];
+  for (const section of sections) {
+    if (section.key && section.items.length > 0) entries.push({ section, itemIndex: -1 });
+    section.items.forEach((_item, itemIndex) => entries.push({ section, itemIndex }));
+  }
+  return entries;
+}
+
+export function ListScreen<Item>({
+  sections,
+  getItemKey,
+  renderItem,
+  getSectionTitle = ({ key }) => ({ title: key }),
+  header,
+  emptyView,
+  addAction,
+  ...screenProps
+}: ListScreenProps<Item>) {
+  const entries = useMemo(() => flattenSections(sections), [sections]);
+  const floatingAction = entries.length > 0 || !emptyView.action ? addAction : undefined;
+
+  return (
+    <Screen {...screenProps}>
+      <FlashList
+        data={entries}
+        keyExtractor={({ section, itemIndex }) => {
+          const item = section.items[itemIndex];
+          return item ? getItemKey(item) : `section:${section.key}`;
+        }}
+        getItemType={({ itemIndex }) => (itemIndex < 0 ? 'title' : 'item')}
+        renderItem={({ item: { section, itemIndex }, index }) => {
+          const item = section.items[itemIndex];
+          return (
+            <View style={[styles.frame, !item && index > 0 && styles.laterTitle]}>
+              {item ? (
+                <CardSegment
+                  isFirst={itemIndex === 0}
+                  isLast={itemIndex === section.items.length - 1}
+                >
+                  {renderItem(item)}
+                </CardSegment>
+              ) : (
+                <SectionTitle {...getSectionTitle(section)} />
+              )}
+            </View>
+          );
+        }}
+        ListHeaderComponent={
+          <Column gap="md" style={[styles.frame, styles.header]}>
+            {header}
+          </Column>
+        }
+        ListEmptyComponent={<EmptyView {...emptyView} />}
+        contentContainerStyle={{
+          paddingBottom: SPACING.xxl + (floatingAction ? SIZES.control : 0),
+        }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // The default would keep a newly saved first row scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+      {floatingAction && (
+        <View style={styles.floatingFrame}>
+          <Button {...floatingAction} icon="add" style={styles.floatingButton} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...CONTENT_FRAME, paddingHorizontal: SPACING.lg },
+  header: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  laterTitle: { paddingTop: SPACING.md },
+  floatingFrame: {
+    ...CONTENT_FRAME,
+    position: 'absolute',
+    bottom: 0,
+    padding: SPACING.lg,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  floatingButton: {
+    borderRadius: RADII.round,
+    paddingRight: SPACING.xl,
+    boxShadow: SHADOWS.floating,
+  },
+});

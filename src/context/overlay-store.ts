@@ -1,0 +1,56 @@
+import { createStore } from 'zustand/vanilla';
+
+interface ToastRequest {
+  message: string;
+  isError?: boolean;
+  onUndo?: () => void;
+}
+
+interface DialogAction<Value extends string = string> {
+  label: string;
+  value: Value;
+  variant?: 'primary' | 'tinted' | 'danger';
+}
+
+interface DialogRequest<Value extends string = string> {
+  title: string;
+  message?: string;
+  details?: readonly { label: string; caption?: string; value: string }[];
+  actions: readonly DialogAction<Value>[];
+  /** Null omits the dismiss button; the sheet's close button remains. */
+  dismissLabel?: string | null;
+}
+
+interface OverlayState {
+  toast?: ToastRequest;
+  dialog?: DialogRequest & { close(value?: string): void };
+  /** Incremented whenever a sheet closes, which uncovers the controls beneath it. */
+  closedSheetCount: number;
+}
+
+export function createOverlayStore() {
+  const state = createStore<OverlayState>(() => ({ closedSheetCount: 0 }));
+
+  /** Resolves to the chosen action's value, or to `undefined` when the dialog is dismissed. */
+  function showDialog<Value extends string>(
+    request: DialogRequest<Value>,
+  ): Promise<Value | undefined> {
+    state.getState().dialog?.close();
+    return new Promise((resolve) => {
+      const close = (value?: string) => {
+        state.setState({ dialog: undefined });
+        resolve(request.actions.find((action) => action.value === value)?.value);
+      };
+      state.setState({ dialog: { ...request, close } });
+    });
+  }
+
+  return {
+    state,
+    showDialog,
+    showToast: (toast: ToastRequest) => state.setState({ toast }),
+    hideToast: () => state.setState({ toast: undefined }),
+    recordSheetClosed: () =>
+      state.setState(({ closedSheetCount }) => ({ closedSheetCount: closedSheetCount + 1 })),
+  };
+}

@@ -1,0 +1,65 @@
+import { useRuntime } from '@/context/runtime';
+import { DomainError, revertChange, type Command, type TableChange, type Tables } from '@/domain';
+import { logFailure } from '@/lib/logging';
+import { describeRefusal } from '@/wording/error-messages';
+
+import { openPaywall } from './navigation';
+
+export interface CommandOptions {
+  /** Shown in a toast on success. */
+  message?: string;
+  canUndo?: boolean;
+  /** Returns true when it has displayed the refusal, which suppresses the error toast. */
+  onRefusal?(error: DomainError): boolean;
+}
+
+const WRITE_FAILURE_MESSAGE =
+  'Couldn’t save, so nothing was changed. Free up some space and try again.';
+
+/** Returns a function that executes a command and reports the result. It returns nothing on failure. */
+export function useCommand() {
+  const { records, overlays } = useRuntime();
+
+  function reportFailure(error: unknown, { onRefusal }: CommandOptions): void {
+    if (!(error instanceof DomainError)) logFailure('executeCommand', error);
+    else if (error.code === 'recipe_limit' || error.code === 'reminder_limit')
+      return openPaywall(error.code);
+    else if (onRefusal?.(error)) return;
+    overlays.showToast({ message: describeRefusal(error) ?? WRITE_FAILURE_MESSAGE, isError: true });
+  }
+
+  return function runCommand<Input>(
+    command: Command<Input>,
+    input: NoInfer<Input>,
+    options: CommandOptions = {},
+  ): TableChange | undefined {
+    try {
+      const change = records.executeCommand(command, input);
+      const { message, canUndo } = options;
+      if (message)
+        overlays.showToast({
+          message,
+          onUndo: canUndo ? () => runCommand(revertChange, change) : undefined,
+        });
+      else overlays.hideToast();
+      return change;
+    } catch (error) {
+      reportFailure(error, options);
+      return undefined;
+    }
+  };
+}
+
+/** Returns the tables that `command` would produce; nothing without `input` or when it is refused. */
+export function useCommandPreview<Input>(
+  command: Command<Input>,
+  input: NoInfer<Input> | undefined,
+): Tables | undefined {
+  const { records } = useRuntime();
+  try {
+    return input === undefined ? undefined : records.previewCommand(command, input);
+  } catch (error) {
+    if (error instanceof DomainError) return undefined;
+    throw error;
+  }
+}

@@ -1,0 +1,36 @@
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { ALL_TIME, formatDate, type LocalDateTime, type Period } from '@/lib/calendar';
+import { deviceLocale } from '@/services/device-locale';
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts of a caption, omitting absent ones. */
+export function joinCaption(...parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatLocalDateTime(dateTime: LocalDateTime): string {
+  return formatDate(dateTime, `ddd D MMM YYYY, ${deviceLocale.timeTemplate}`);
+}
+
+export function formatPeriod({ startDate, endDate }: Period): string {
+  return startDate === ALL_TIME.startDate
+    ? 'All time'
+    : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+}
+
+export function formatMargin(percent: number | undefined): string | undefined {
+  return percent === undefined
+    ? undefined
+    : `${percent < 0 ? '−' : ''}${Math.abs(percent)}% margin`;
+}
+
+/** Shortens a note to the length of a name, for a list row. */
+export function truncateNote(note: string | undefined): string | undefined {
+  const characters = Array.from(note ?? '');
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters.slice(0, MAX_NAME_LENGTH).join('')}…`
+    : note;
+}
