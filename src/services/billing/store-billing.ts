@@ -9,9 +9,9 @@ import type { Billing, Clock } from '../types';
 
 interface NativePurchase {
   productId: string;
-  token: string;
   state: 'purchased' | 'pending' | 'unverified';
-  isAcknowledged: boolean;
+  /** Android only. */
+  unacknowledgedToken?: string | null;
 }
 
 /** The interface of `modules/store-billing`. Store errors arrive as rejections. */
@@ -22,9 +22,10 @@ export interface StoreBillingModule {
     status: 'completed' | 'pending' | 'cancelled' | 'ownership_changed';
     purchases: NativePurchase[];
   }>;
-  acknowledgePurchase(token: string): Promise<void>;
-  /** Can show the store's sign-in sheet. */
-  synchronizePurchases(): Promise<void>;
+  /** Android only. */
+  acknowledgePurchase?(token: string): Promise<void>;
+  /** iOS only. Can show the store's sign-in sheet. */
+  synchronizePurchases?(): Promise<void>;
   addListener(eventName: 'onPurchasesChange', listener: () => void): { remove(): void };
 }
 
@@ -50,10 +51,10 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
 
   function processPurchases(purchases: NativePurchase[]): Entitlement {
     // Google Play refunds a purchase left unacknowledged for three days. Each query retries.
-    for (const { state, isAcknowledged, token } of purchases) {
-      if (state !== 'purchased' || isAcknowledged) continue;
+    for (const { state, unacknowledgedToken } of purchases) {
+      if (state !== 'purchased' || !unacknowledgedToken) continue;
       getModule()
-        .acknowledgePurchase(token)
+        .acknowledgePurchase?.(unacknowledgedToken)
         .catch((error: unknown) => logFailure('acknowledgePurchase', error));
     }
     const isPro = hasProPurchase(purchases, 'purchased');
@@ -83,7 +84,7 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
     },
 
     async restore() {
-      await getModule().synchronizePurchases();
+      await getModule().synchronizePurchases?.();
       return getStatus();
     },
 
