@@ -31,8 +31,6 @@ interface RecordStoreOptions extends Pick<Services, 'createKeyValueStore' | 'clo
   defaultCurrencySymbol?: string;
 }
 
-export type RecordStore = ReturnType<typeof openRecordStore>;
-
 /** Loads the tables synchronously and provides the only write path to them. */
 export function openRecordStore({
   createKeyValueStore,

@@ -26,4 +26,6 @@ export const candleCountSchema = createIntegerSchema(RANGES.candleCount);
 /** A computed total, which can exceed the limit for a typed amount. */
 export const computedAmountSchema = z.int().check(z.gte(0));
 /** Unrounded minor units per stock unit. */
-export const unitCostSchema = z.number().check(z.gte(0));
+export const unitCostSchema = createNumberSchema({ min: 0, max: Number.MAX_SAFE_INTEGER });
+/** A signed, computed quantity. The bound keeps its hundredths a safe integer. */
+export const computedQuantitySchema = createNumberSchema({ min: -1e13, max: 1e13 });

@@ -68,7 +68,7 @@ function getExpenseSeries(tables: RecordTables, seriesId: string): ExpenseSeries
   return series;
 }
 
-export function listDueDates(
+function listDueDates(
   {
     anchorDate,
     frequency,

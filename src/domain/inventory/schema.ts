@@ -5,6 +5,7 @@ import { STOCK_UNITS, type StockUnit } from '@/lib/units';
 
 import {
   computedAmountSchema,
+  computedQuantitySchema,
   createNumberSchema,
   dateSchema,
   idSchema,
@@ -45,7 +46,7 @@ export const materialSchema = z.object({
   name: nameSchema,
   category: z.enum(MATERIAL_CATEGORIES),
   unit: z.enum(STOCK_UNITS),
-  onHand: z.number(),
+  onHand: computedQuantitySchema,
   avgUnitCost: unitCostSchema,
   reorderLevel: createNumberSchema(RANGES.quantity),
   supplierNote: noteSchema,
@@ -61,7 +62,7 @@ export const movementSchema = z
     materialId: idSchema,
     type: z.enum(['purchase', 'batch_use', 'adjustment', 'batch_reversal']),
     /** Signed. Derived by the replay when `countedQuantity` is present. */
-    quantity: z.number(),
+    quantity: computedQuantitySchema,
     countedQuantity: z.optional(createNumberSchema(RANGES.quantity)),
     /** The price paid, a batch's cost line, or the replay's valuation of a negative adjustment. */
     totalCost: z.optional(computedAmountSchema),

@@ -46,7 +46,7 @@ export const setRecipeArchived: Command<{ id: string; archived: boolean }> = (
   return upsertRow(tables, 'recipes', { ...recipe, archived });
 };
 
-export function isRecipeReferenced(tables: RecordTables, recipeId: string): boolean {
+function isRecipeReferenced(tables: RecordTables, recipeId: string): boolean {
   return tables.batches.some((batch) => batch.recipeId === recipeId);
 }
 

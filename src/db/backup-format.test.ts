@@ -1,0 +1,117 @@
+import * as fc from 'fast-check';
+
+import * as domain from '@/domain';
+import { ALL_TIME } from '@/lib/calendar';
+
+import { BackupError, parseBackup, readBackupFile, serializeBackup } from './backup-format';
+import backup from './fixtures/backup-v1.json';
+
+const BACKUP_TEXT = JSON.stringify(backup);
+
+function getErrorCode(text) {
+  try {
+    parseBackup(text);
+  } catch (error) {
+    if (error instanceof BackupError) return error.code;
+    throw error;
+  }
+}
+
+function mutateBackup(mutate) {
+  const copy = JSON.parse(BACKUP_TEXT);
+  mutate(copy.tables, copy);
+  return JSON.stringify(copy);
+}
+
+function listPaths(value) {
+  if (typeof value !== 'object') return [];
+  return Object.keys(value).flatMap((key) => [
+    [key],
+    ...listPaths(value[key]).map((path) => [key, ...path]),
+  ]);
+}
+
+test('a backup omits the entitlement, and ignores one that was added to the file', () => {
+  expect(
+    serializeBackup({ ...backup.tables, entitlement: { isPro: true } }, new Date()),
+  ).not.toContain('isPro');
+  expect(
+    parseBackup(mutateBackup((tables) => (tables.entitlement = { isPro: true }))).tables,
+  ).toEqual(backup.tables);
+});
+
+test('a byte-order mark, indentation and CRLF do not change the result', () => {
+  expect(
+    parseBackup(`\ufeff${JSON.stringify(backup, null, '\t').replaceAll('\n', '\r\n')}\r\n`),
+  ).toEqual(parseBackup(BACKUP_TEXT));
+});
+
+test.each([
+  ['empty', ' \n'],
+  ['foreign', 'date,channel'],
+  ['foreign', '{"version":1}'],
+  ['foreign', 'null'],
+  [
+    'newer_format',
+    mutateBackup((_tables, file) => Object.assign(file, { formatVersion: 2, tables: 'changed' })),
+  ],
+  ['invalid_value', mutateBackup((tables) => delete tables.sales)],
+  ['invalid_value', mutateBackup((tables) => (tables.recipes[0].waxes[0].percent = 1))],
+  ['invalid_value', mutateBackup((tables) => (tables.expenses[0].note = 'x'.repeat(2001)))],
+  ['duplicate_id', mutateBackup((tables) => tables.expenses.push(tables.expenses[0]))],
+  ['missing_reference', mutateBackup((tables) => (tables.sales[0].lines[0].batchId = 'unknown'))],
+  ['missing_reference', mutateBackup((tables) => tables.materials.shift())],
+  ['inconsistent_totals', mutateBackup((tables) => tables.movements.shift())],
+  ['inconsistent_totals', mutateBackup((tables) => tables.sales.pop())],
+])('case %# is refused as %s', (expected, text) => {
+  expect(getErrorCode(text)).toBe(expected);
+});
+
+test('an oversized file is refused without being read', async () => {
+  const readText = jest.fn();
+  await expect(readBackupFile({ byteCount: 100_000_001, readText })).rejects.toMatchObject({
+    code: 'oversized',
+  });
+  expect(readText).not.toHaveBeenCalled();
+});
+
+test('every truncation after the format name is reported as truncated', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 27, max: BACKUP_TEXT.length - 1 }),
+      (length) => void expect(getErrorCode(BACKUP_TEXT.slice(0, length))).toBe('truncated'),
+    ),
+    { seed: 4 },
+  );
+});
+
+test('any replaced or removed value gives a named error or tables that every query accepts', () => {
+  const replacement = fc.oneof(
+    fc.jsonValue(),
+    fc.integer({ min: -5, max: 2000 }),
+    fc.constantFrom(undefined, [], 'wax', 'batch', 'planned', 'purchase', 1e308),
+  );
+  fc.assert(
+    fc.property(fc.constantFrom(...listPaths(backup)), replacement, (path, value) => {
+      const text = mutateBackup(
+        (_tables, file) =>
+          (path.slice(0, -1).reduce((parent, key) => parent[key], file)[path.at(-1)] = value),
+      );
+      if (getErrorCode(text)) return;
+      const { tables } = parseBackup(text);
+      const now = new Date('2027-06-01T12:00');
+      const results = [
+        domain.calculateProfit(tables, ALL_TIME),
+        domain.calculateProfitByRecipe(tables, ALL_TIME),
+        domain.buildCsvFiles(tables, domain.EXPORT_NAMES, ALL_TIME).length,
+        domain.listRestockItems(tables).map(({ quantityToBuy }) => quantityToBuy),
+        tables.batches.map((batch) => domain.findCostChange(tables, batch)?.totalCost ?? 0),
+        domain.planNotifications(tables.reminders, now).map(({ timestamp }) => timestamp),
+        domain.applyDueEvents(tables, undefined, { now, generateId: () => 'id' }).expenses.length,
+      ];
+      // JSON encodes NaN and Infinity as null.
+      expect(JSON.stringify(results)).not.toContain('null');
+    }),
+    { seed: 5, numRuns: 4000 },
+  );
+});
