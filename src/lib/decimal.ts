@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 /** An integer amount of money, in hundredths of the major unit. */
 export type MinorUnits = number;
