@@ -1,4 +1,5 @@
 import { addQuantities, roundAmount, toDecimal } from '@/lib/decimal';
+import { calculateWeightedAverage } from '@/lib/weighted-average';
 
 import type { StockMovement } from './schema';
 
@@ -17,12 +18,12 @@ export interface ReplayEntry extends StockLevel {
 const EMPTY_STOCK: StockLevel = { onHand: 0, avgUnitCost: 0 };
 
 function calculateAverage(level: StockLevel, purchase: StockMovement): number {
-  const valuedQuantity = Math.max(level.onHand, 0);
-  return toDecimal(level.avgUnitCost)
-    .times(valuedQuantity)
-    .plus(purchase.totalCost ?? 0)
-    .div(addQuantities(valuedQuantity, purchase.quantity))
-    .toNumber();
+  return calculateWeightedAverage(
+    Math.max(level.onHand, 0),
+    level.avgUnitCost,
+    purchase.quantity,
+    purchase.totalCost ?? 0,
+  );
 }
 
 export function calculatePurchaseUnitCost(purchase: StockMovement): number {
