@@ -1,7 +1,7 @@
 import { serializeBackup } from '@/db/backup-format';
 
-import { createPouredLedger } from '../dev/testing/ledger';
-import { expect, NOW, test } from './support/app';
+import { createPouredLedger, NOW } from '../dev/testing/ledger';
+import { expect, test } from './support/app';
 
 test('an empty range has nothing to export', async ({ app }) => {
   await app.openApp('/export');

@@ -1,6 +1,11 @@
 import { expect, test } from './support/app';
 import { assertScreenQuality } from './support/screen-quality';
-import { createScreenTables, OVERLAY_STEPS, RECORD_ROUTES, STATIC_ROUTES } from './support/screens';
+import {
+  createScreenTables,
+  OVERLAY_STEPS,
+  RECORD_ROUTES,
+  STATIC_ROUTES,
+} from '../dev/testing/screens';
 
 const ALL_STEPS = [...[...STATIC_ROUTES, ...RECORD_ROUTES].map((url) => [url]), ...OVERLAY_STEPS];
 const VARIANTS = [

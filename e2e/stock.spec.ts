@@ -105,8 +105,11 @@ test('plans reserve stock and lead to a purchase', async ({ app, page }) => {
   await app.selectMenuAction('Make again');
   await app.expectText('1,000 g short with your other plans');
   await expect(app.getItem('Your stock allows')).toContainText('15 candles');
+  await app.fillFields({ 'Pour date': '2027-01-20' });
+  await app.tapButton('Save and mark poured');
+  await app.expectText('choose today or an earlier date');
   await app.saveFields();
-  await app.expectText('What to weigh');
+  await app.expectText('To pour on 20 Jan 2027');
   await page.goto('/restock');
   await expect(app.getItem('Sold in 5 kg bags')).toContainText('Buy 1,000 gabout $22.50');
   await app.tapItem('wax');

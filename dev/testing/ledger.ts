@@ -1,10 +1,11 @@
 import * as domain from '@/domain';
 
 export const DATE = '2027-01-07';
+export const NOW = new Date(`${DATE}T12:00`);
 export const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
 /** Mutable tables with shorthand for the commands that most domain tests start from. */
-export function createLedger(now = `${DATE}T12:00`) {
+export function createLedger(now = NOW) {
   let idCount = 0;
   const generateId = () => `id-${(idCount += 1)}`;
   const ledger = {

@@ -1,8 +1,7 @@
 import * as domain from '@/domain';
 
-import { createSampleBusiness } from '../../dev/sample/sampleBusiness';
-import { createLedger, DATE } from '../../dev/testing/ledger';
-import { NOW } from './app';
+import { createSampleBusiness } from '../sample/sampleBusiness';
+import { createLedger, DATE, NOW } from './ledger';
 
 const LONG_NAME = 'Midnight Blackberry, Bay and Smoked Sandalwood Extravaganza!';
 

@@ -5,8 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { createReplicatedStorage } from '@/db/replicated-storage';
 
 import { createMemoryStorage } from '../../dev/memoryStorage';
-
-export const NOW = new Date('2027-01-07T12:00');
+import { NOW } from '../../dev/testing/ledger';
 
 /** Returns the localStorage entries in which MMKV's web build would hold `tables`. */
 function createStorageEntries(tables) {

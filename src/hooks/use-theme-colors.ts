@@ -1,7 +1,10 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
-import { DARK_COLORS, LIGHT_COLORS, type ColorTokens } from '@/constants/theme';
+import { LIGHT_COLORS, type ColorTokens } from '@/constants/theme';
+
+/** A context, so that each text element does not hold its own color-scheme subscription. */
+export const ThemeColorsContext = createContext(LIGHT_COLORS);
 
 export function useThemeColors(): ColorTokens {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ThemeColorsContext);
 }

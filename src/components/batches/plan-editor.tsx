@@ -76,7 +76,13 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
       title={batch ? 'Edit batch' : 'New batch'}
       form={form}
       saveLabel="Save and mark poured"
-      onSave={(fields) => savePlan(planAndPourBatch, fields) && offerCureReminder()}
+      onSave={(fields) => {
+        if (fields.pourDate > today)
+          form.setError('pourDate', {
+            message: 'To mark it poured, choose today or an earlier date.',
+          });
+        else if (savePlan(planAndPourBatch, fields)) void offerCureReminder();
+      }}
       secondaryButton={
         <Button
           label="Save"

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -12,7 +13,7 @@ const SHORTCUTS = [
   { label: 'Add expense', icon: 'wallet', href: '/expenses/new' },
 ] as const;
 
-export function ShortcutRow() {
+export const ShortcutRow = memo(function ShortcutRow() {
   return (
     <Row gap="sm" align="stretch">
       {SHORTCUTS.map(({ label, icon, href }) => (
@@ -32,7 +33,7 @@ export function ShortcutRow() {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shortcut: { flex: 1 },

@@ -13,7 +13,7 @@ interface SellableBatchesProps {
   onAdd(batch: Batch): void;
 }
 
-const MIN_SEARCHABLE_COUNT = 7;
+const MIN_SEARCHABLE_COUNT = 8;
 
 export function SellableBatches({ batches, countAddedUnits, onAdd }: SellableBatchesProps) {
   const tables = useTables();

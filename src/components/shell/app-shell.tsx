@@ -6,11 +6,14 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren } from 'react';
+import { useColorScheme } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime';
+import { ThemeColorsContext } from '@/hooks/use-theme-colors';
 
 import { RecoveryScreen } from '../backup/recovery-screen';
 import { DialogHost } from './dialog-host';
@@ -19,6 +22,7 @@ import { ToastHost } from './toast-host';
 /** Loads fonts, hosts overlays, and replaces the navigator while the records need recovery. */
 export function AppShell({ children }: PropsWithChildren) {
   const recoveryReason = useStore(useRuntime().records.state, (state) => state.recoveryReason);
+  const colorScheme = useColorScheme();
   const [areFontsLoaded, fontError] = useFonts({
     Figtree_400Regular,
     Figtree_600SemiBold,
@@ -36,10 +40,12 @@ export function AppShell({ children }: PropsWithChildren) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
-        <StatusBar style="auto" />
-        {recoveryReason ? <RecoveryScreen reason={recoveryReason} /> : children}
-        <ToastHost />
-        <DialogHost />
+        <ThemeColorsContext value={colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS}>
+          <StatusBar style="auto" />
+          {recoveryReason ? <RecoveryScreen reason={recoveryReason} /> : children}
+          <ToastHost />
+          <DialogHost />
+        </ThemeColorsContext>
       </KeyboardProvider>
     </SafeAreaProvider>
   );

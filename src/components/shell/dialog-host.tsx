@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime';
 
-import { AppText, BottomSheet, Button, ItemGroup, ValueRow } from '../ui';
+import { AppText, BottomSheet, Button, ExpandableGroup, ValueRow } from '../ui';
 
 export function DialogHost() {
   const dialog = useStore(useRuntime().overlays.state, (state) => state.dialog);
@@ -19,11 +19,12 @@ export function DialogHost() {
         >
           <AppText color="secondary">{message}</AppText>
           {details && (
-            <ItemGroup>
-              {details.map(({ label, ...detail }) => (
+            <ExpandableGroup
+              items={details}
+              renderItem={({ label, ...detail }) => (
                 <ValueRow key={label} title={label} {...detail} />
-              ))}
-            </ItemGroup>
+              )}
+            />
           )}
         </ScrollView>
       )}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from './button';
 import { ItemGroup } from './card';
 
-const INITIAL_ITEM_COUNT = 6;
+const INITIAL_ITEM_COUNT = 7;
 
 /** Shows the first items of a list inside a scroll view, and more on request. `renderItem` sets the key. */
 export function ExpandableGroup<Item>({
