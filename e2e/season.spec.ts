@@ -44,11 +44,9 @@ for (const { locale, formatAmount, formatInput, ...maker } of MAKERS) {
       await app.openApp();
 
       await test.step('choose the currency and unit', async () => {
-        await app.tapTab('More');
-        await app.tapItem('Settings');
+        await app.tapButton('Choose your currency and units');
         await app.selectChoice(maker.weightDisplay);
         await app.saveFields({ 'Currency symbol': maker.symbol });
-        await app.tapTab('Dashboard');
       });
 
       await test.step('buy supplies, mistyping 50.00 as 5000', async () => {

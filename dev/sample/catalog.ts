@@ -61,7 +61,7 @@ export const SAMPLE_MATERIALS = [
     name: 'Amber jar, 9 oz',
     category: 'vessel',
     unit: 'pcs',
-    reorderLevel: 24,
+    reorderLevel: 36,
     packQuantity: 36,
     packCost: 5200,
     supplierNote: 'Cases of 36, lids included.',

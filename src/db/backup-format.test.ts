@@ -46,6 +46,11 @@ test('a byte-order mark, indentation and CRLF do not change the result', () => {
   ).toEqual(parseBackup(BACKUP_TEXT));
 });
 
+test('an unknown key is dropped', () => {
+  const text = mutateBackup((tables) => (tables.materials[0].remarks = 'checked'));
+  expect(parseBackup(text).tables).toEqual(backup.tables);
+});
+
 test.each([
   ['empty', ' \n'],
   ['foreign', 'date,channel'],
@@ -56,6 +61,7 @@ test.each([
     mutateBackup((_tables, file) => Object.assign(file, { formatVersion: 2, tables: 'changed' })),
   ],
   ['invalid_value', mutateBackup((tables) => delete tables.sales)],
+  ['invalid_value', mutateBackup((_tables, file) => (file.formatVersion = '1'))],
   ['invalid_value', mutateBackup((tables) => (tables.recipes[0].waxes[0].percent = 1))],
   ['invalid_value', mutateBackup((tables) => (tables.expenses[0].note = 'x'.repeat(2001)))],
   ['duplicate_id', mutateBackup((tables) => tables.expenses.push(tables.expenses[0]))],

@@ -10,16 +10,22 @@ import {
 import { parseJson } from '@/lib/json';
 import type { PickedFile } from '@/services/types';
 
-import { findSchemaViolation, FORMAT_VERSION, type SchemaViolation } from './table-validation';
+import {
+  findSchemaViolation,
+  FORMAT_VERSION,
+  getTableSchema,
+  type SchemaViolation,
+} from './table-validation';
 
 const FORMAT_NAME = 'pourbook-backup';
 const BACKUP_TABLE_NAMES = [...RECORD_TABLE_NAMES, 'settings'] as const;
 
 const headerSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  formatVersion: z.int().check(z.gte(1)),
+  formatVersion: z.catch(z.int(), 0),
 });
 const bodySchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION),
   createdAt: z.iso.datetime({ offset: true }),
   tables: z.record(z.string(), z.unknown()),
 });
@@ -50,9 +56,9 @@ export class BackupError extends Error {
   }
 }
 
-function selectBackupTables(tables: Partial<Record<keyof BusinessTables, unknown>>) {
+function collectBackupTables(getTable: (name: keyof BusinessTables) => unknown) {
   return Object.fromEntries(
-    BACKUP_TABLE_NAMES.map((name) => [name, tables[name]]),
+    BACKUP_TABLE_NAMES.map((name) => [name, getTable(name)]),
   ) as BusinessTables;
 }
 
@@ -67,7 +73,7 @@ export function serializeBackup(
     formatVersion: FORMAT_VERSION,
     createdAt: createdAt.toISOString(),
     revision,
-    tables: selectBackupTables(tables),
+    tables: collectBackupTables((name) => tables[name]),
   });
 }
 
@@ -86,11 +92,13 @@ export function parseBackup(text: string): Backup {
   const body = bodySchema.safeParse(json);
   if (!body.success)
     throw new BackupError('invalid_value', { field: body.error.issues[0]?.path.join('.') });
-  for (const tableName of BACKUP_TABLE_NAMES) {
-    const violation = findSchemaViolation(tableName, body.data.tables[tableName]);
-    if (violation) throw new BackupError('invalid_value', violation);
-  }
-  const tables = selectBackupTables(body.data.tables);
+  // Parsing drops unknown keys, which a later format version could give a meaning.
+  const tables = collectBackupTables((name) => {
+    const table = body.data.tables[name];
+    const result = getTableSchema(name).safeParse(table);
+    if (!result.success) throw new BackupError('invalid_value', findSchemaViolation(name, table));
+    return result.data;
+  });
   const violation = findIntegrityViolation(tables);
   if (violation) throw new BackupError(violation.code, violation);
   return { createdAt: body.data.createdAt, tables };

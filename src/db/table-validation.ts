@@ -26,8 +26,8 @@ const compiledSchemas: Partial<Record<TableName, z.ZodMiniType>> = {
   entitlement: entitlementSchema,
 };
 
-/** Compiled array schemas validate about four times faster without a JIT, as on Hermes. */
-function getTableSchema(tableName: TableName): z.ZodMiniType {
+/** Array schemas are compiled, because uncompiled validation dominates loading without a JIT. */
+export function getTableSchema(tableName: TableName): z.ZodMiniType {
   return (compiledSchemas[tableName] ??= z.compile(
     z.array(ROW_SCHEMAS[tableName as keyof typeof ROW_SCHEMAS]),
   ));

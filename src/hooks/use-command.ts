@@ -1,7 +1,7 @@
 import { useRuntime } from '@/context/runtime';
 import { DomainError, revertChange, type Command, type TableChange, type Tables } from '@/domain';
 import { logFailure } from '@/lib/logging';
-import { describeRefusal } from '@/wording/error-messages';
+import { describeRefusal, SAVE_FAILURE_MESSAGE } from '@/wording/error-messages';
 
 import { openPaywall } from './navigation';
 
@@ -13,9 +13,6 @@ export interface CommandOptions {
   onRefusal?(error: DomainError): boolean;
 }
 
-const WRITE_FAILURE_MESSAGE =
-  'Couldn’t save, so nothing was changed. Free up some space and try again.';
-
 /** Returns a function that executes a command and reports the result. It returns nothing on failure. */
 export function useCommand() {
   const { records, overlays } = useRuntime();
@@ -25,7 +22,7 @@ export function useCommand() {
     else if (error.code === 'recipe_limit' || error.code === 'reminder_limit')
       return openPaywall(error.code);
     else if (onRefusal?.(error)) return;
-    overlays.showToast({ message: describeRefusal(error) ?? WRITE_FAILURE_MESSAGE, isError: true });
+    overlays.showToast({ message: describeRefusal(error) ?? SAVE_FAILURE_MESSAGE, isError: true });
   }
 
   return function runCommand<Input>(

@@ -5,6 +5,10 @@ import { formatDate } from '@/lib/calendar';
 
 import { TABLE_LABELS } from './labels';
 
+export const FILE_FAILURE_MESSAGE = 'Couldn’t write the file. Free up some space and try again.';
+export const SAVE_FAILURE_MESSAGE =
+  'Couldn’t save, so nothing was changed. Free up some space and try again.';
+
 export const PRO_REASON_MESSAGES = {
   recipe_limit: `The free plan holds ${FREE_RECIPE_LIMIT} active recipes. Archive one, or go Pro for more.`,
   reminder_limit: `The free plan holds ${FREE_REMINDER_LIMIT} pending reminders. Finish one, or go Pro for more.`,

@@ -10,6 +10,8 @@ import type {
   WriteOff,
 } from '@/domain';
 
+export const INCOMPLETE_COST_LABEL = 'Cost incomplete';
+
 export const MATERIAL_CATEGORY_LABELS: Record<MaterialCategory, string> = {
   wax: 'Wax',
   fragrance: 'Fragrance',

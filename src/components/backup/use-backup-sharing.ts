@@ -2,13 +2,14 @@ import { useRuntime } from '@/context/runtime';
 import { serializeBackup } from '@/db/backup-format';
 import { useAsyncTask } from '@/hooks/use-async-task';
 import { formatFileTimestamp } from '@/lib/calendar';
+import { FILE_FAILURE_MESSAGE } from '@/wording/error-messages';
 
 export function useBackupSharing() {
   const { services, records } = useRuntime();
   const { isRunning, runTask } = useAsyncTask();
 
   const shareJson = (baseName: string, getContent: (now: Date) => string) =>
-    runTask('Couldn’t write the file. Free up some space and try again.', () => {
+    runTask(FILE_FAILURE_MESSAGE, () => {
       const now = services.clock.getNow();
       return services.files.shareFile({
         name: `${baseName}-${formatFileTimestamp(now)}.json`,

@@ -1,5 +1,6 @@
 import type { PourPreview } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { StockUnit } from '@/lib/units';
 import { joinCaption } from '@/wording/phrases';
 
 import { CostOmissionsBanner } from '../recipes/cost-lines';
@@ -16,6 +17,14 @@ export function NeedsList({
   isLarge?: boolean;
 }) {
   const { formatQuantity } = useFormatter();
+
+  function describeShortage(shortage: number, shortageWithPlans: number, unit: StockUnit) {
+    if (shortage > 0)
+      return { color: 'danger', text: `${formatQuantity(shortage, unit)} short` } as const;
+    const text = `${formatQuantity(shortageWithPlans, unit)} short with your other plans`;
+    return shortageWithPlans > 0 ? ({ color: 'warning', text } as const) : undefined;
+  }
+
   return (
     <Section title={title}>
       {preview.lines.some(({ shortage }) => shortage > 0) && (
@@ -33,15 +42,7 @@ export function NeedsList({
             shortage,
             shortageWithPlans,
           }) => {
-            const [warning] = [
-              shortage > 0 &&
-                ({ color: 'danger', text: `${formatQuantity(shortage, unit)} short` } as const),
-              shortageWithPlans > 0 &&
-                ({
-                  color: 'warning',
-                  text: `${formatQuantity(shortageWithPlans, unit)} short with your other plans`,
-                } as const),
-            ].filter((candidate) => candidate !== false);
+            const warning = describeShortage(shortage, shortageWithPlans, unit);
             return (
               <ListItem
                 key={id}

@@ -2,9 +2,9 @@ import { getRow, previewPour, type Batch } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 import { formatCount, joinCaption } from '@/wording/phrases';
 
-import { INCOMPLETE_COST_LABEL } from '../recipes/cost-lines';
 import { FigureCard } from '../ui';
 import { getStatusBadge } from './batch-item';
 import { NeedsList } from './needs-list';

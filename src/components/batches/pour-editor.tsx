@@ -18,9 +18,9 @@ import { useToday } from '@/hooks/use-current-time';
 import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 
 import { CountField, DateField, EditorScreen, QuantityField } from '../editors';
-import { INCOMPLETE_COST_LABEL } from '../recipes/cost-lines';
 import { Banner, Card } from '../ui';
 import { NeedsList } from './needs-list';
 import { useCureReminderOffer } from './use-cure-reminder-offer';

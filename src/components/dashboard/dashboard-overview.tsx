@@ -3,12 +3,13 @@ import { useMemo } from 'react';
 
 import { SPACING } from '@/constants/theme';
 import { calculateProfit, hasRecords } from '@/domain';
+import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 
 import { NO_MATERIALS } from '../inventory/inventory-list';
 import { EstimateNotes } from '../profit/estimate-notes';
-import { PeriodControl, usePeriodSelection } from '../profit/period-control';
-import { AppText, Button, EmptyView, ScrollScreen } from '../ui';
+import { PeriodControl } from '../profit/period-control';
+import { AppText, EmptyView, ItemGroup, ScrollScreen, ValueRow } from '../ui';
 import { AttentionLists } from './attention-lists';
 import { NextStep } from './next-step';
 import { ProfitChart } from './profit-chart';
@@ -52,12 +53,13 @@ export function DashboardOverview() {
       ) : (
         <>
           <EmptyView {...NO_MATERIALS} />
-          <Button
-            label="New phone? Restore a backup"
-            variant="tinted"
-            style={{ alignSelf: 'center' }}
-            onPress={() => router.push('/backup')}
-          />
+          <ItemGroup>
+            <ValueRow
+              title="Choose your currency and units"
+              onPress={() => router.push('/settings')}
+            />
+            <ValueRow title="New phone? Restore a backup" onPress={() => router.push('/backup')} />
+          </ItemGroup>
         </>
       )}
     </ScrollScreen>

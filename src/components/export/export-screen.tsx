@@ -1,31 +1,17 @@
 import { useState } from 'react';
 
-import { SPACING } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime';
 import { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from '@/domain';
 import { useAsyncTask } from '@/hooks/use-async-task';
+import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { formatFileTimestamp } from '@/lib/calendar';
 import type { TextFile } from '@/services/types';
+import { FILE_FAILURE_MESSAGE } from '@/wording/error-messages';
 import { TABLE_LABELS } from '@/wording/labels';
-import { formatCount, formatPeriod } from '@/wording/phrases';
 
-import { PeriodControl, usePeriodSelection } from '../profit/period-control';
-import {
-  ActionBar,
-  AppText,
-  Button,
-  CheckboxItem,
-  Column,
-  IconAction,
-  ItemGroup,
-  ListItem,
-  Row,
-  ScrollScreen,
-  Section,
-  TapGuard,
-} from '../ui';
-
-const WRITE_FAILURE_MESSAGE = 'Couldn’t write the file. Free up some space and try again.';
+import { PeriodControl } from '../profit/period-control';
+import { ActionBar, AppText, Button, CheckboxItem, ItemGroup, ScrollScreen, Section } from '../ui';
+import { ExportFileList } from './export-file-list';
 
 export function ExportScreen() {
   const { services, records, overlays } = useRuntime();
@@ -52,52 +38,8 @@ export function ExportScreen() {
       : overlays.showToast({ message: 'Nothing to export', isError: true });
   }
 
-  async function saveAllFiles() {
-    if (await services.files.saveFilesToDirectory(files))
-      overlays.showToast({ message: `${files.length} files saved` });
-  }
-
   if (files.length > 0) {
-    return (
-      <ScrollScreen
-        title="Your files"
-        subtitle={formatPeriod(selection.period)}
-        footer={
-          <ActionBar>
-            <Button label="Change" variant="tinted" onPress={() => setFiles([])} />
-            <Button
-              label="Save all"
-              isFlexible
-              isBusy={isRunning}
-              onPress={() =>
-                runTask('Couldn’t save every file there. Try another folder.', saveAllFiles)
-              }
-            />
-            <TapGuard />
-          </ActionBar>
-        }
-      >
-        <ItemGroup>
-          {files.map((file) => (
-            <Row key={file.name} style={{ paddingRight: SPACING.md }}>
-              <Column isFlexible>
-                <ListItem
-                  icon="document-text"
-                  title={TABLE_LABELS[file.exportName]}
-                  caption={formatCount(file.rowCount, 'row')}
-                />
-              </Column>
-              <IconAction
-                icon="share-outline"
-                accent="primary"
-                label={`Share ${TABLE_LABELS[file.exportName]}`}
-                onPress={() => runTask(WRITE_FAILURE_MESSAGE, () => services.files.shareFile(file))}
-              />
-            </Row>
-          ))}
-        </ItemGroup>
-      </ScrollScreen>
-    );
+    return <ExportFileList files={files} period={selection.period} onClose={() => setFiles([])} />;
   }
 
   return (
@@ -110,7 +52,7 @@ export function ExportScreen() {
             label="Export"
             isFlexible
             isBusy={isRunning}
-            onPress={() => runTask(WRITE_FAILURE_MESSAGE, exportFiles)}
+            onPress={() => runTask(FILE_FAILURE_MESSAGE, exportFiles)}
           />
         </ActionBar>
       }

@@ -70,6 +70,7 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
         caption: 'The price couldn’t be loaded. The store shows it before you pay.',
       };
     return {
+      label: product.displayName,
       value: product.displayPrice,
       caption: `Billed ${formatBillingPeriod(product.billingPeriod)}`,
     };

@@ -1,12 +1,6 @@
-import { useMemo, useState } from 'react';
-
-import { openPaywall } from '@/hooks/navigation';
-import { useToday } from '@/hooks/use-current-time';
-import { getMonthPeriod, getPresetPeriod, type Period, type PeriodPreset } from '@/lib/calendar';
+import type { PeriodChoice, usePeriodSelection } from '@/hooks/use-period-selection';
 
 import { DateBox, FieldRow, SegmentedControl } from '../ui';
-
-export type PeriodChoice = PeriodPreset | 'custom';
 
 export const PROFIT_PERIOD_CHOICES = ['this_month', 'last_30_days', 'this_year', 'custom'] as const;
 
@@ -17,38 +11,6 @@ const CHOICE_LABELS: Record<PeriodChoice, string> = {
   all_time: 'All time',
   custom: 'Custom',
 };
-
-interface SelectionOptions {
-  initialChoice?: PeriodChoice;
-  initialPeriod?: Period;
-  isCustomAllowed: boolean;
-}
-
-export function usePeriodSelection({
-  initialChoice = 'this_month',
-  initialPeriod,
-  isCustomAllowed,
-}: SelectionOptions) {
-  const today = useToday();
-  const [storedChoice, setChoice] = useState(initialChoice);
-  const [customPeriod, setCustomPeriod] = useState(
-    initialPeriod ?? { ...getMonthPeriod(today), endDate: today },
-  );
-  const choice = storedChoice === 'custom' && !isCustomAllowed ? 'this_month' : storedChoice;
-  const period = useMemo(
-    () => (choice === 'custom' ? customPeriod : getPresetPeriod(choice, today)),
-    [choice, customPeriod, today],
-  );
-  const selectChoice = (selected: PeriodChoice) =>
-    selected === 'custom' && !isCustomAllowed ? openPaywall('custom_period') : setChoice(selected);
-  return {
-    choice,
-    period,
-    isReversed: period.endDate < period.startDate,
-    selectChoice,
-    setCustomPeriod,
-  };
-}
 
 export function PeriodControl({
   choices = PROFIT_PERIOD_CHOICES,

@@ -10,6 +10,7 @@ import {
   type SalesProfit,
 } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
+import { usePeriodSelection, type PeriodChoice } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 import { filterByPeriod, type Period } from '@/lib/calendar';
 import { CHANNEL_LABELS } from '@/wording/labels';
@@ -18,7 +19,7 @@ import { formatMargin, formatPeriod, joinCaption } from '@/wording/phrases';
 import { CategoryBreakdown } from '../expenses/category-breakdown';
 import { FigureCard, ItemGroup, ListItem, ScrollScreen, Section, ValueRow } from '../ui';
 import { EstimateNotes } from './estimate-notes';
-import { PeriodControl, usePeriodSelection, type PeriodChoice } from './period-control';
+import { PeriodControl } from './period-control';
 import { listProfitParts } from './profit-parts';
 
 export function ProfitReport(props: { initialChoice?: PeriodChoice; initialPeriod?: Period }) {

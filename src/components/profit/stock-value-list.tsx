@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { calculateStockValue, findCostOmissions, getBatchName } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 import { joinCaption } from '@/wording/phrases';
 
-import { INCOMPLETE_COST_LABEL } from '../recipes/cost-lines';
 import { ListItem, ListScreen } from '../ui';
 
 export function StockValueList() {

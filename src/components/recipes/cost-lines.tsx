@@ -7,8 +7,6 @@ import type { MinorUnits } from '@/lib/decimal';
 
 import { Banner, ItemGroup, ValueRow } from '../ui';
 
-export const INCOMPLETE_COST_LABEL = 'Cost incomplete';
-
 export function CostOmissionsBanner({ omissions }: { omissions: CostOmissions | undefined }) {
   const tables = useTables();
   if (!omissions) return null;

@@ -6,10 +6,10 @@ import * as z from 'zod/mini';
 import { calculateSuggestedPrice } from '@/domain';
 import { useFormatter, useNumberSchemas } from '@/hooks/use-formatter';
 import type { MinorUnits } from '@/lib/decimal';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 
 import { AmountField, NumberField } from '../editors';
 import { Banner, Button, FieldRow, ItemGroup, ValueRow } from '../ui';
-import { INCOMPLETE_COST_LABEL } from './cost-lines';
 
 interface PriceHelperProps {
   unitCost: MinorUnits;

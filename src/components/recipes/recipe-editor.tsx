@@ -5,12 +5,13 @@ import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 
 import { EditorScreen, QuantityField, TextInputField } from '../editors';
 import { MaterialPickerField } from '../inventory/material-picker-field';
 import { useMaterialUnit } from '../inventory/use-material-unit';
 import { Card, Section } from '../ui';
-import { CostLines, CostOmissionsBanner, INCOMPLETE_COST_LABEL } from './cost-lines';
+import { CostLines, CostOmissionsBanner } from './cost-lines';
 import { ExtraFields } from './extra-fields';
 import { FragranceFields } from './fragrance-fields';
 import { ProductionLimitRow } from './production-limit-row';

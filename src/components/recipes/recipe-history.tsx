@@ -5,10 +5,10 @@ import { findCostOmissions, isProduced } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 import { joinCaption } from '@/wording/phrases';
 
 import { ExpandableGroup, ListItem, Section } from '../ui';
-import { INCOMPLETE_COST_LABEL } from './cost-lines';
 
 export const RecipeHistory = memo(function RecipeHistory({ recipeId }: { recipeId: string }) {
   const { formatCurrency } = useFormatter();

@@ -6,10 +6,10 @@ import { openLimitedEditor } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { filterByQuery, sortByName } from '@/lib/text-search';
+import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
 import { joinCaption } from '@/wording/phrases';
 
 import { createArchiveSections, ListItem, ListScreen, NO_MATCHES, SearchBox } from '../ui';
-import { INCOMPLETE_COST_LABEL } from './cost-lines';
 
 function RecipeListItem({ recipe }: { recipe: Recipe }) {
   const tables = useTables();

@@ -53,7 +53,7 @@ export const materialSchema = z.object({
   /** Present exactly when `unit` is ml. */
   densityGPerMl: densitySchema,
   archived: z.boolean(),
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
 });
 
 export const movementSchema = z
