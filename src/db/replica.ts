@@ -4,6 +4,9 @@ import type { KeyValueStore } from '@/services/types';
 
 import { findSchemaViolation, FORMAT_VERSION } from './table-validation';
 
+/** The JSON text of each table. */
+export type TableTexts = Record<TableName, string>;
+
 /** Holds `<format version>:<revision>`, and is absent while a write is in progress. */
 const REVISION_KEY = 'revision';
 /** MMKV's `clearAll` leaves the first memory page readable; pages are at most 16 KiB. */
@@ -14,11 +17,15 @@ export function readReplicaHeader(replica: KeyValueStore) {
   return match ? { formatVersion: Number(match[1]), revision: Number(match[2]) } : undefined;
 }
 
-/** Returns `undefined` unless every table is present and valid. */
-export function readReplicaTables(replica: KeyValueStore): Tables | undefined {
+export function collectTableTexts(getText: (tableName: TableName) => string): TableTexts {
+  return Object.fromEntries(TABLE_NAMES.map((name) => [name, getText(name)])) as TableTexts;
+}
+
+/** Returns `undefined` unless every table is valid. */
+export function parseTableTexts(texts: TableTexts): Tables | undefined {
   const tables: Partial<Record<TableName, unknown>> = {};
   for (const tableName of TABLE_NAMES) {
-    tables[tableName] = parseJson(replica.getString(tableName) ?? '');
+    tables[tableName] = parseJson(texts[tableName]);
     if (findSchemaViolation(tableName, tables[tableName])) return undefined;
   }
   return tables as Tables;
@@ -40,11 +47,11 @@ export function readRawReplica(replica: KeyValueStore): Record<string, string | 
 
 export function writeReplica(
   replica: KeyValueStore,
-  revision: number,
-  serializedTables: readonly (readonly [TableName, string])[],
+  { revision, texts }: { revision: number; texts: TableTexts },
+  tableNames = TABLE_NAMES,
 ): void {
   replica.remove(REVISION_KEY);
-  for (const [tableName, serialized] of serializedTables) replica.set(tableName, serialized);
+  for (const tableName of tableNames) replica.set(tableName, texts[tableName]);
   replica.set(REVISION_KEY, `${FORMAT_VERSION}:${revision}`);
 }
 

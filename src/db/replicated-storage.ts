@@ -1,15 +1,18 @@
 import { listChangedTableNames, TABLE_NAMES, type TableName, type Tables } from '@/domain';
 import { sortByKey } from '@/lib/collections';
+import { stringifyUpdate } from '@/lib/json';
 import { logFailure } from '@/lib/logging';
 import type { KeyValueStore, Services } from '@/services/types';
 
 import {
+  collectTableTexts,
   eraseReplica,
   hasReplicaContent,
+  parseTableTexts,
   readRawReplica,
   readReplicaHeader,
-  readReplicaTables,
   writeReplica,
+  type TableTexts,
 } from './replica';
 import { FORMAT_VERSION } from './table-validation';
 
@@ -24,9 +27,9 @@ export const REPLICA_IDS = ['records-a', 'records-b'] as const;
  */
 export function createReplicatedStorage(createKeyValueStore: Services['createKeyValueStore']) {
   let openedReplicas: KeyValueStore[] | undefined;
-  let committed: { tables: Tables; revision: number } | undefined;
+  let committed: { tables: Tables; texts: TableTexts; revision: number } | undefined;
   let highestRevision = 0;
-  /** The replicas whose tables this process has validated, compared or written. */
+  /** The replicas whose tables this process has validated or compared with `committed`. */
   const verifiedReplicas = new Set<KeyValueStore>();
 
   const getReplicas = () => (openedReplicas ??= REPLICA_IDS.map((id) => createKeyValueStore(id)));
@@ -44,43 +47,35 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
       (candidate) => -candidate.revision,
     )) {
       if (formatVersion > FORMAT_VERSION) return { status: 'newer_format' };
-      const tables = readReplicaTables(replica);
+      const texts = collectTableTexts((name) => replica.getString(name) ?? '');
+      const tables = parseTableTexts(texts);
       if (!tables) continue;
-      committed = { tables, revision };
+      committed = { tables, texts, revision };
       verifiedReplicas.add(replica);
       return { status: 'loaded', tables };
     }
     return { status: getReplicas().some(hasReplicaContent) ? 'unreadable' : 'empty' };
   }
 
-  /** Reads each revision again, because MMKV can discard an instance's keys without notice. */
-  function listReplicasStaleFirst() {
-    const [reference] = verifiedReplicas;
-    const states = getReplicas().map((replica) => {
-      const revision = readReplicaHeader(replica)?.revision;
-      highestRevision = Math.max(highestRevision, revision ?? 0);
-      const isCurrent =
-        reference !== undefined &&
-        revision === committed?.revision &&
-        (verifiedReplicas.has(replica) ||
-          TABLE_NAMES.every((name) => replica.getString(name) === reference.getString(name)));
-      if (isCurrent) verifiedReplicas.add(replica);
-      return { replica, isCurrent };
-    });
-    return sortByKey(states, ({ isCurrent }) => Number(isCurrent));
+  /** Reads the revision again, because MMKV can discard an instance's keys without notice. */
+  function isReplicaCurrent(replica: KeyValueStore): boolean {
+    const revision = readReplicaHeader(replica)?.revision;
+    highestRevision = Math.max(highestRevision, revision ?? 0);
+    if (!committed || revision !== committed.revision) return false;
+    const { texts } = committed;
+    const hasEqualTables =
+      verifiedReplicas.has(replica) ||
+      TABLE_NAMES.every((name) => replica.getString(name) === texts[name]);
+    if (hasEqualTables) verifiedReplicas.add(replica);
+    return hasEqualTables;
   }
 
-  /** Returns a writer that serializes each table at most once. */
-  function createWriter(tables: Tables, revision: number) {
-    const serialized: Partial<Record<TableName, string>> = {};
-    return (replica: KeyValueStore, tableNames = TABLE_NAMES) => {
-      writeReplica(
-        replica,
-        revision,
-        tableNames.map((name) => [name, (serialized[name] ??= JSON.stringify(tables[name]))]),
-      );
-      verifiedReplicas.add(replica);
-    };
+  function listReplicasStaleFirst() {
+    const states = getReplicas().map((replica) => ({
+      replica,
+      isCurrent: isReplicaCurrent(replica),
+    }));
+    return sortByKey(states, ({ isCurrent }) => Number(isCurrent));
   }
 
   /** Succeeds once one replica holds `tables`. After a throw, no replica holds them. */
@@ -88,26 +83,27 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
     const replicaStates = listReplicasStaleFirst();
     const changedTableNames = committed && listChangedTableNames(committed.tables, tables);
     const revision = highestRevision + 1;
-    const writeTables = createWriter(tables, revision);
+    const texts = collectTableTexts((name) =>
+      stringifyUpdate(tables[name], committed?.tables[name], committed?.texts[name]),
+    );
     replicaStates.forEach(({ replica, isCurrent }, index) => {
       try {
-        writeTables(replica, isCurrent ? changedTableNames : TABLE_NAMES);
+        writeReplica(replica, { revision, texts }, isCurrent ? changedTableNames : TABLE_NAMES);
       } catch (error) {
         if (index === 0) throw error;
         logFailure(`Commit of revision=${revision} to the second replica`, error);
       }
     });
-    committed = { tables, revision };
+    committed = { tables, texts, revision };
     highestRevision = revision;
   }
 
   /** Rewrites stale replicas in full. With `shouldErase`, erases and rewrites each one in turn. */
   function repairReplicas({ shouldErase = false } = {}): void {
     if (!committed) return;
-    const writeTables = createWriter(committed.tables, committed.revision);
     for (const { replica, isCurrent } of listReplicasStaleFirst()) {
       if (shouldErase) eraseReplica(replica);
-      if (shouldErase || !isCurrent) writeTables(replica);
+      if (shouldErase || !isCurrent) writeReplica(replica, committed);
     }
   }
 

@@ -6,3 +6,24 @@ export function parseJson(text: string): unknown {
     return undefined;
   }
 }
+
+/**
+ * Returns the JSON text of `next`. When `next` only appends items to the array `previous`, as after
+ * a new sale, the text of `previous` is extended instead of serializing every item again.
+ */
+export function stringifyUpdate(
+  next: unknown,
+  previous: unknown,
+  previousText: string | undefined,
+): string {
+  if (previousText === undefined) return JSON.stringify(next);
+  if (next === previous) return previousText;
+  const isAppend =
+    Array.isArray(next) &&
+    Array.isArray(previous) &&
+    previous.length > 0 &&
+    next.length > previous.length &&
+    previous.every((item, index) => item === next[index]);
+  if (!isAppend) return JSON.stringify(next);
+  return `${previousText.trimEnd().slice(0, -1)},${JSON.stringify(next.slice(previous.length)).slice(1)}`;
+}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
 import { SPACING } from '@/constants/theme';
 import { calculateProfit, hasRecords } from '@/domain';
@@ -16,7 +16,8 @@ import { ProfitChart } from './profit-chart';
 import { ShortcutRow } from './shortcut-row';
 import { SummaryCard } from './summary-card';
 
-export function DashboardOverview() {
+/** Memoized, because the navigator renders a route again whenever its focus changes. */
+export const DashboardOverview = memo(function DashboardOverview() {
   const tables = useTables();
   const selection = usePeriodSelection({ isCustomAllowed: tables.entitlement.isPro });
   const { choice, period } = selection;
@@ -64,4 +65,4 @@ export function DashboardOverview() {
       )}
     </ScrollScreen>
   );
-}
+});

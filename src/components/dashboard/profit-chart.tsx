@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILIES, SPACING } from '@/constants/theme';
@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { useThemeColors } from '@/hooks/use-theme-colors';
-import { formatDate, type Period } from '@/lib/calendar';
+import { formatDate, type IsoDate, type Period } from '@/lib/calendar';
 
 import { AppText, Card, Row, Section, TouchTarget } from '../ui';
 
@@ -16,6 +16,50 @@ const PLOT_HEIGHT = 110;
 const LABEL_HEIGHT = 20;
 /** The share of a month's slot that its bar fills. */
 const BAR_RATIO = 0.64;
+const MONTH_COUNT = 12;
+
+const getX = (slotCount: number) => `${(slotCount / MONTH_COUNT) * 100}%`;
+
+interface MonthBarProps {
+  index: number;
+  startDate: IsoDate;
+  zeroY: number;
+  valueY: number;
+  isSelected: boolean;
+}
+
+const MonthBar = memo(function MonthBar({
+  index,
+  startDate,
+  zeroY,
+  valueY,
+  isSelected,
+}: MonthBarProps) {
+  const colors = useThemeColors();
+  return (
+    <>
+      <Rect
+        x={getX(index + (1 - BAR_RATIO) / 2)}
+        width={getX(BAR_RATIO)}
+        y={Math.min(valueY, zeroY)}
+        height={Math.abs(valueY - zeroY)}
+        rx={3}
+        fill={valueY > zeroY ? colors.danger : colors.primary}
+        fillOpacity={isSelected ? 1 : 0.4}
+      />
+      <SvgText
+        x={getX(index + 0.5)}
+        y={PLOT_HEIGHT + LABEL_HEIGHT - SPACING.xs}
+        textAnchor="middle"
+        fontSize={10}
+        fontFamily={isSelected ? FONT_FAMILIES.bold : FONT_FAMILIES.regular}
+        fill={isSelected ? colors.text : colors.secondary}
+      >
+        {formatDate(startDate, 'MMM')}
+      </SvgText>
+    </>
+  );
+});
 
 export function ProfitChart({ period }: { period: Period }) {
   const tables = useTables();
@@ -29,9 +73,6 @@ export function ProfitChart({ period }: { period: Period }) {
   const [lowest, highest] = [Math.min(...profits), Math.max(...profits)];
   const [scaleMin, scaleMax] = [Math.min(lowest, 0), Math.max(highest, 1)];
   const getY = (amount: number) => 1 + ((scaleMax - amount) / (scaleMax - scaleMin)) * PLOT_HEIGHT;
-  const getX = (slotCount: number) => `${(slotCount / months.length) * 100}%`;
-  const isSelected = (month: Period) =>
-    month.startDate <= period.endDate && month.endDate >= period.startDate;
   const description = months
     .map((month) => `${formatDate(month.period.startDate, 'MMMM')} ${formatCurrency(month.profit)}`)
     .join(', ');
@@ -49,31 +90,16 @@ export function ProfitChart({ period }: { period: Period }) {
           </Row>
           <Svg width="100%" height={PLOT_HEIGHT + LABEL_HEIGHT}>
             {months.map(({ period: month, profit }, index) => (
-              <Rect
+              <MonthBar
                 key={month.startDate}
-                x={getX(index + (1 - BAR_RATIO) / 2)}
-                width={getX(BAR_RATIO)}
-                y={getY(Math.max(profit, 0))}
-                height={Math.abs(getY(profit) - getY(0))}
-                rx={3}
-                fill={profit < 0 ? colors.danger : colors.primary}
-                fillOpacity={isSelected(month) ? 1 : 0.4}
+                index={index}
+                startDate={month.startDate}
+                zeroY={getY(0)}
+                valueY={getY(profit)}
+                isSelected={month.startDate <= period.endDate && month.endDate >= period.startDate}
               />
             ))}
             <Line x1={0} x2="100%" y1={getY(0)} y2={getY(0)} stroke={colors.fieldBorder} />
-            {months.map(({ period: month }, index) => (
-              <SvgText
-                key={month.startDate}
-                x={getX(index + 0.5)}
-                y={PLOT_HEIGHT + LABEL_HEIGHT - SPACING.xs}
-                textAnchor="middle"
-                fontSize={10}
-                fontFamily={isSelected(month) ? FONT_FAMILIES.bold : FONT_FAMILIES.regular}
-                fill={isSelected(month) ? colors.text : colors.secondary}
-              >
-                {formatDate(month.startDate, 'MMM')}
-              </SvgText>
-            ))}
           </Svg>
         </Card>
       </TouchTarget>

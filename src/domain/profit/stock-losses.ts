@@ -1,13 +1,17 @@
 import { filterByPeriod, type Period } from '@/lib/calendar';
+import { memoizeByIdentity } from '@/lib/memoize';
 
 import { listWriteOffs } from '../batches/queries';
+import type { StockMovement } from '../inventory/schema';
 import type { RecordTables } from '../tables';
+
+const selectNegativeAdjustments = memoizeByIdentity((movements: readonly StockMovement[]) =>
+  movements.filter(({ type, quantity }) => type === 'adjustment' && quantity < 0),
+);
 
 /** Lists write-offs at batch unit cost and negative adjustments at their replayed value. */
 export function listStockLosses(tables: RecordTables, period: Period) {
-  const adjustments = tables.movements.filter(
-    ({ type, quantity }) => type === 'adjustment' && quantity < 0,
-  );
+  const adjustments = selectNegativeAdjustments(tables.movements);
   return [
     ...filterByPeriod(listWriteOffs(tables), period),
     ...filterByPeriod(adjustments, period).map((movement) => ({
