@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import {
   findCostChange,
   findCostOmissions,
@@ -24,7 +26,9 @@ export function ProducedBatchSummary({ batch }: { batch: Batch }) {
   const today = useToday();
   const { formatCurrency, formatQuantity } = useFormatter();
   const { offerRecalculation } = useRecalculationOffer();
-  const costChange = findCostChange(tables, batch);
+  // Replaying each material's history is kept out of the screen's first frame.
+  const hasRendered = useDeferredValue(true, false);
+  const costChange = hasRendered ? findCostChange(tables, batch) : undefined;
   const caption = joinCaption(
     `${batch.isOpeningStock ? 'Existing candles, added' : 'Poured'} ${formatDate(batch.pourDate)}`,
     batch.status === 'poured' && formatCureProgress(getCureProgress(batch, today).remainingDays),
