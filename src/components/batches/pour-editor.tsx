@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import * as z from 'zod/mini';
 
 import {
@@ -40,7 +39,7 @@ export function PourEditor({ batch }: { batch: Batch }) {
   const today = useToday();
   const { id } = batch;
   const { offerCureReminder } = useCureReminderOffer(id);
-  const [isCorrection] = useState(batch.status !== 'planned');
+  const isCorrection = batch.status !== 'planned';
   const command = isCorrection ? correctPour : pourBatch;
   const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
     actualCount: String(batch.actualCount ?? batch.plannedCount),

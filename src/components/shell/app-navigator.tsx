@@ -1,10 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { startLifecycle } from '@/context/lifecycle';
 import { useRuntime } from '@/context/runtime';
+import { createTablesOverride, TablesOverrideContext } from '@/hooks/use-tables';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { useNotificationTaps } from '../reminders/use-notification-taps';
@@ -17,6 +18,11 @@ function NavigationTapGuard() {
   return <TapGuard key={`${pathname}:${closedSheetCount}`} />;
 }
 
+function ScreenScope({ children }: PropsWithChildren) {
+  const [override] = useState(createTablesOverride);
+  return <TablesOverrideContext value={override}>{children}</TablesOverrideContext>;
+}
+
 export function AppNavigator() {
   const runtime = useRuntime();
   const colors = useThemeColors();
@@ -27,6 +33,7 @@ export function AppNavigator() {
   return (
     <ThemeProvider value={colorScheme === 'dark' ? DarkTheme : DefaultTheme}>
       <Stack
+        screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
         unstable_screenErrorBoundary={RenderErrorScreen}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
       />
