@@ -85,6 +85,21 @@ test('leaving a changed editor asks first', async ({ app }) => {
   await expect(app.getButton('New material')).toBeVisible();
 });
 
+test('deleting a material that an unsaved recipe uses keeps the rest of the form', async ({
+  app,
+}) => {
+  const ledger = createPouredLedger();
+  ledger.addMaterial('Tumbler', { category: 'vessel', unit: 'pcs' });
+  await app.openApp('/recipes/recipe', ledger.tables);
+  await app.fillFields({ Name: 'Unsaved name' });
+  await app.pickOption('Vessel', 'Tumbler');
+  await app.getItem('Tumbler', app.getSection('Cost')).first().click();
+  await app.selectMenuAction('Delete');
+  await expect(app.getButton('Vessel, None')).toBeVisible();
+  await app.saveFields();
+  await expect.poll(() => app.readTable('recipes')).toMatchObject([{ name: 'Unsaved name' }]);
+});
+
 // Each test counts one tap per button, option and focused field.
 test.describe('taps from the dashboard', () => {
   test.beforeEach(({ app }) => app.openApp('/', createTables()));

@@ -28,6 +28,9 @@ interface OverlayState {
   closedSheetCount: number;
 }
 
+/** Lets a follow-up dialog reuse the native modal, which does not retry a refused presentation. */
+const DIALOG_UNMOUNT_DELAY_MS = 50;
+
 export function createOverlayStore() {
   const state = createStore<OverlayState>(() => ({ closedSheetCount: 0 }));
 
@@ -38,7 +41,9 @@ export function createOverlayStore() {
     state.getState().dialog?.close();
     return new Promise((resolve) => {
       const close = (value?: string) => {
-        state.setState({ dialog: undefined });
+        setTimeout(() => {
+          if (state.getState().dialog?.close === close) state.setState({ dialog: undefined });
+        }, DIALOG_UNMOUNT_DELAY_MS);
         resolve(request.actions.find((action) => action.value === value)?.value);
       };
       state.setState({ dialog: { ...request, close } });

@@ -62,6 +62,8 @@ export function PickerField<Values extends FieldValues>({
   useEffect(() => {
     const created = options.find((option) => option.value === pendingId.current);
     if (created) selectValue(created.value);
+    // The selected record can be deleted from a screen opened above this editor.
+    else if (value && selectedLabel === undefined) setValue('');
   });
 
   return (

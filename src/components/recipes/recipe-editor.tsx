@@ -1,5 +1,12 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { calculateBlendTotal, calculateRecipeCosting, saveRecipe, type Recipe } from '@/domain';
+import {
+  calculateBlendTotal,
+  calculateRecipeCosting,
+  findRow,
+  listFormulaMaterialIds,
+  saveRecipe,
+  type Recipe,
+} from '@/domain';
 import { createQuantityInput } from '@/forms/number-schemas';
 import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -64,10 +71,11 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
     notes: source?.notes ?? '',
   });
   const formula = schema.shape.formula.safeParse(values.formula).data;
-  const costing =
-    formula && calculateBlendTotal(formula.waxes) === 100
-      ? calculateRecipeCosting(tables, formula)
-      : undefined;
+  const isCostable =
+    formula &&
+    calculateBlendTotal(formula.waxes) === 100 &&
+    listFormulaMaterialIds(formula).every((materialId) => findRow(tables, 'materials', materialId));
+  const costing = isCostable ? calculateRecipeCosting(tables, formula) : undefined;
 
   return (
     <EditorScreen
