@@ -1,4 +1,4 @@
-import { listChangedTableNames, TABLE_NAMES, type TableName, type Tables } from '@/domain';
+import { listChangedTableNames, TABLE_NAMES, type Tables } from '@/domain';
 import { sortByKey } from '@/lib/collections';
 import { stringifyUpdate } from '@/lib/json';
 import { logFailure } from '@/lib/logging';
