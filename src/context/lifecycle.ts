@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { applyDueEvents, type Tables } from '@/domain';
+import { applyDueEvents, selectPendingReminders } from '@/domain';
 import { toLocalDateTime } from '@/lib/calendar';
 import { logFailure } from '@/lib/logging';
 
@@ -15,10 +15,6 @@ async function runBackgroundTask(name: string, task: () => unknown): Promise<voi
   } catch (error) {
     logFailure(name, error);
   }
-}
-
-function countPendingReminders(tables: Tables): number {
-  return tables.reminders.filter((reminder) => !reminder.done).length;
 }
 
 /** Starts the work driven by launch, foreground, background and time. Returns its cleanup. */
@@ -59,7 +55,9 @@ export function startLifecycle({
   const unsubscribeFromRecords = records.state.subscribe(({ tables }, { tables: previous }) => {
     if (tables.reminders === previous.reminders) return;
     void scheduler.reconcileNotifications({
-      shouldPrompt: countPendingReminders(tables) > countPendingReminders(previous),
+      shouldPrompt:
+        selectPendingReminders(tables.reminders).length >
+        selectPendingReminders(previous.reminders).length,
     });
     // A restore or a corrected pour date can move events into the past.
     processElapsedTime();

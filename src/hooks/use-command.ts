@@ -1,14 +1,19 @@
+import { use } from 'react';
+
 import { useRuntime } from '@/context/runtime';
 import { DomainError, revertChange, type Command, type TableChange, type Tables } from '@/domain';
 import { logFailure } from '@/lib/logging';
 import { describeRefusal, SAVE_FAILURE_MESSAGE } from '@/wording/error-messages';
 
 import { openPaywall } from './navigation';
+import { TablesOverrideContext } from './use-tables';
 
 export interface CommandOptions {
   /** Shown in a toast on success. */
   message?: string;
   canUndo?: boolean;
+  /** The caller navigates away on success, so its screen keeps showing the previous tables. */
+  closesScreen?: boolean;
   /** Returns true when it has displayed the refusal, which suppresses the error toast. */
   onRefusal?(error: DomainError): boolean;
 }
@@ -16,6 +21,7 @@ export interface CommandOptions {
 /** Returns a function that executes a command and reports the result. It returns nothing on failure. */
 export function useCommand() {
   const { records, overlays } = useRuntime();
+  const tablesOverride = use(TablesOverrideContext);
 
   function reportFailure(error: unknown, { onRefusal }: CommandOptions): void {
     if (!(error instanceof DomainError)) logFailure('executeCommand', error);
@@ -30,6 +36,8 @@ export function useCommand() {
     input: NoInfer<Input>,
     options: CommandOptions = {},
   ): TableChange | undefined {
+    const override = options.closesScreen ? tablesOverride : undefined;
+    override?.setTables(records.getTables());
     try {
       const change = records.executeCommand(command, input);
       const { message, canUndo } = options;
@@ -41,6 +49,7 @@ export function useCommand() {
       else overlays.hideToast();
       return change;
     } catch (error) {
+      override?.setTables(undefined);
       reportFailure(error, options);
       return undefined;
     }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { use, useMemo, useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import {
   useForm,
   useWatch,
@@ -20,7 +20,6 @@ import { describeRefusal } from '@/wording/error-messages';
 import { navigateBack } from './navigation';
 import { useCommand, type CommandOptions } from './use-command';
 import { useNumberSchemas } from './use-formatter';
-import { TablesOverrideContext } from './use-tables';
 
 interface CloseOptions<Input extends FieldValues> extends CommandOptions {
   /** Selects the field under which a refusal is shown. */
@@ -33,8 +32,7 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
   createSchema: (numberSchemas: NumberSchemas) => z.ZodMiniType<Output, Input> & { shape: Shape },
   defaultValues: NoInfer<Input>,
 ) {
-  const { overlays, records } = useRuntime();
-  const tablesOverride = use(TablesOverrideContext);
+  const { overlays } = useRuntime();
   const navigation = useNavigation();
   const runCommand = useCommand();
   const numberSchemas = useNumberSchemas();
@@ -67,8 +65,8 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
     { getErrorField, navigate = navigateBack, ...options }: CloseOptions<Input> = {},
   ): TableChange | undefined {
     if (isClosed.current) return undefined;
-    tablesOverride?.setTables(records.getTables());
     const change = runCommand(command, input, {
+      closesScreen: true,
       onRefusal(error) {
         const field = getErrorField?.(error);
         if (field) form.setError(field, { message: describeRefusal(error) });
@@ -80,8 +78,6 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
       isClosed.current = true;
       Keyboard.dismiss();
       navigate();
-    } else {
-      tablesOverride?.setTables(undefined);
     }
     return change;
   }

@@ -58,8 +58,8 @@ export function createNumberFormatter(options: FormatOptions) {
 
   function formatConverted(quantity: number, unit: InputUnit, grouping?: string): string {
     const value = convertFromStockUnit(quantity, unit);
-    const isWholeOunces = (unit === 'oz' || unit === 'fl oz') && value.abs().gte(1);
-    return formatMagnitude(value, 0, isWholeOunces ? 2 : getMaxDecimals(unit), grouping);
+    const isAtLeastOneOunce = (unit === 'oz' || unit === 'fl oz') && value.abs().gte(1);
+    return formatMagnitude(value, 0, isAtLeastOneOunce ? 2 : getMaxDecimals(unit), grouping);
   }
 
   function formatQuantity(quantity: number, stockUnit: StockUnit): string {

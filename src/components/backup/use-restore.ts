@@ -16,8 +16,8 @@ export function useRestore() {
   const [refusal, setRefusal] = useState<string>();
 
   async function confirmRestore({ createdAt, tables }: Backup) {
-    const { tables: current, recoveryReason = 'snapshot_ahead' } = records.state.getState();
-    const areCurrentCountsKnown = recoveryReason === 'snapshot_ahead';
+    const { tables: current, recoveryReason } = records.state.getState();
+    const areCurrentCountsKnown = !recoveryReason || recoveryReason === 'snapshot_ahead';
     const choice = await overlays.showDialog({
       title: 'Replace your records?',
       message: `This copy is from ${formatLocalDateTime(toLocalDateTime(new Date(createdAt)))}. It replaces everything in the app, and that can’t be undone.`,

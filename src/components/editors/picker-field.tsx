@@ -8,13 +8,13 @@ import {
   AppText,
   FieldFrame,
   Icon,
-  IconAction,
   InputBox,
   OptionSheet,
   Row,
   TouchTarget,
   type SheetOption,
 } from '../ui';
+import { DeleteAction } from './delete-action';
 import { useFieldBinding, type FieldBinding } from './field-binding';
 
 export interface PickerBinding<Values extends FieldValues> extends FieldBinding<Values, string> {
@@ -85,12 +85,7 @@ export function PickerField<Values extends FieldValues>({
           </InputBox>
         </TouchTarget>
         {onRemove && (
-          <IconAction
-            icon="trash-outline"
-            accent="danger"
-            label={`Remove ${selectedLabel ?? 'line'}`}
-            onPress={onRemove}
-          />
+          <DeleteAction label={`Remove ${selectedLabel ?? 'line'}`} onPress={onRemove} />
         )}
       </Row>
       {isOpen && (

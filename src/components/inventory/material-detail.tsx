@@ -27,7 +27,7 @@ export function MaterialDetail({ material }: { material: Material }) {
       runCommand(
         removeMaterial,
         { id },
-        { message: 'Material deleted', canUndo: true, onRefusal: offerArchive },
+        { message: 'Material deleted', canUndo: true, closesScreen: true, onRefusal: offerArchive },
       )
     )
       navigateBack();

@@ -1,6 +1,12 @@
 import { router } from 'expo-router';
 
-import { calculateProfit, getBatchName, getRow, listStockLosses, type StockLoss } from '@/domain';
+import {
+  calculateLossTotal,
+  getBatchName,
+  getRow,
+  listStockLosses,
+  type StockLoss,
+} from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { ALL_TIME, formatDate, type Period } from '@/lib/calendar';
@@ -48,17 +54,18 @@ function StockLossItem({ loss }: { loss: StockLoss }) {
 export function StockLossList({ period = ALL_TIME }: { period?: Period }) {
   const tables = useTables();
   const { formatCurrency } = useFormatter();
+  const losses = listStockLosses(tables, period);
   return (
     <ListScreen
       title="Stock losses"
       header={
         <FigureCard
           label={formatPeriod(period)}
-          value={formatCurrency(calculateProfit(tables, period).stockLosses)}
+          value={formatCurrency(calculateLossTotal(losses))}
           caption="Candles written off and materials removed from stock, at cost."
         />
       }
-      sections={createDatedSections(listStockLosses(tables, period), 'day')}
+      sections={createDatedSections(losses, 'day')}
       getSectionTitle={({ key }) => ({ title: formatDate(key) })}
       getItemKey={(loss) => loss.id}
       renderItem={(loss) => <StockLossItem loss={loss} />}

@@ -1,4 +1,4 @@
-import { listReminderStatuses, type Reminder } from '@/domain';
+import { listReminderStatuses, selectPendingReminders, type Reminder } from '@/domain';
 import { useNow } from '@/hooks/use-current-time';
 import { useTables } from '@/hooks/use-tables';
 
@@ -16,10 +16,10 @@ export function PendingReminders({
   maxCount?: number;
   action?: LabeledAction;
 }) {
-  const statuses = listReminderStatuses(
-    reminders.filter(({ done }) => !done),
-    useNow(),
-  ).slice(0, maxCount);
+  const statuses = listReminderStatuses(selectPendingReminders(reminders), useNow()).slice(
+    0,
+    maxCount,
+  );
   if (statuses.length === 0) return null;
   return (
     <Section title="Reminders" action={action}>

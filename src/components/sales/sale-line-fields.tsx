@@ -4,8 +4,8 @@ import { countBatchUnits, getBatchName, getRow, type Batch, type SellableBatch }
 import { useNumberSchemas } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 
-import { AmountField, StepperField } from '../editors';
-import { AppText, Card, FieldError, FieldRow, IconAction, Row, Section, TouchTarget } from '../ui';
+import { AmountField, DeleteAction, StepperField } from '../editors';
+import { AppText, Card, FieldError, FieldRow, Row, Section, TouchTarget } from '../ui';
 import type { SaleFormApi } from './sale-form';
 import { SellableBatches } from './sellable-batches';
 import { useSaleLineFactory } from './use-sale-line-factory';
@@ -66,12 +66,7 @@ export function SaleLineFields({
                   <AppText variant="strong" style={{ flex: 1 }}>
                     {batchName}
                   </AppText>
-                  <IconAction
-                    icon="trash-outline"
-                    accent="danger"
-                    label={`Remove ${batchName}`}
-                    onPress={() => remove(index)}
-                  />
+                  <DeleteAction label={`Remove ${batchName}`} onPress={() => remove(index)} />
                 </Row>
                 <FieldRow>
                   <StepperField

@@ -1,5 +1,5 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { findRow, type RecordTableName, type RowTypes } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
@@ -18,9 +18,5 @@ export function RecordRoute<Name extends RecordTableName>({
 }: RecordRouteProps<Name>) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const row = findRow(useTables(), tableName, id);
-  const [hasExisted] = useState(row !== undefined);
-  const isFocused = useIsFocused();
-  if (row) return children(row);
-  // A screen that deleted its own row stays blank during its closing transition.
-  return hasExisted && !isFocused ? null : <MissingRecordScreen />;
+  return row ? children(row) : <MissingRecordScreen />;
 }

@@ -1,6 +1,7 @@
 import { FREE_RECIPE_LIMIT, FREE_REMINDER_LIMIT } from '@/constants/limits';
 
 import { DomainError } from '../errors';
+import { selectPendingReminders } from '../reminders/schedule';
 import type { Tables } from '../tables';
 
 export type FreeLimit = 'recipe_limit' | 'reminder_limit';
@@ -12,7 +13,7 @@ function getUsage(tables: Tables, freeLimit: FreeLimit) {
         limit: FREE_RECIPE_LIMIT,
       }
     : {
-        activeCount: tables.reminders.filter((reminder) => !reminder.done).length,
+        activeCount: selectPendingReminders(tables.reminders).length,
         limit: FREE_REMINDER_LIMIT,
       };
 }

@@ -69,11 +69,7 @@ function getExpenseSeries(tables: RecordTables, seriesId: string): ExpenseSeries
 }
 
 function listDueDates(
-  {
-    anchorDate,
-    frequency,
-    lastGeneratedDate,
-  }: Pick<Recurrence, 'anchorDate' | 'frequency' | 'lastGeneratedDate'>,
+  { anchorDate, frequency, lastGeneratedDate }: Recurrence,
   today: IsoDate,
 ): IsoDate[] {
   return listOccurrences({ anchor: anchorDate, frequency }, lastGeneratedDate, today);

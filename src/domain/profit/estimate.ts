@@ -15,7 +15,7 @@ import { getRow } from '../rows';
 import { calculateRevenue } from '../sales/queries';
 import type { Sale, SaleLine } from '../sales/schema';
 import type { RecordTables } from '../tables';
-import { listStockLosses } from './stock-losses';
+import { calculateLossTotal, listStockLosses } from './stock-losses';
 
 export interface SalesProfit {
   revenue: MinorUnits;
@@ -53,7 +53,7 @@ function calculateNetProfit(tables: RecordTables, period: Period) {
 export function calculateProfit(tables: RecordTables, period: Period): ProfitEstimate {
   return {
     ...calculateNetProfit(tables, period),
-    stockLosses: sumBy(listStockLosses(tables, period), (loss) => loss.cost),
+    stockLosses: calculateLossTotal(listStockLosses(tables, period)),
   };
 }
 

@@ -1,4 +1,6 @@
 import { filterByPeriod, type Period } from '@/lib/calendar';
+import { sumBy } from '@/lib/collections';
+import type { MinorUnits } from '@/lib/decimal';
 import { memoizeByIdentity } from '@/lib/memoize';
 
 import { listWriteOffs } from '../batches/queries';
@@ -24,3 +26,7 @@ export function listStockLosses(tables: RecordTables, period: Period) {
 }
 
 export type StockLoss = ReturnType<typeof listStockLosses>[number];
+
+export function calculateLossTotal(losses: readonly StockLoss[]): MinorUnits {
+  return sumBy(losses, (loss) => loss.cost);
+}

@@ -3,7 +3,7 @@ import { getTimePart, toInstant, toLocalDateTime, type LocalDateTime } from '@/l
 import { sortByKey } from '@/lib/collections';
 import { findNextOccurrenceIndex, getOccurrence, type Series } from '@/lib/recurrence';
 
-import { getDueTime, getLatestTime, getReminderSeries } from './schedule';
+import { getDueTime, getLatestTime, getReminderSeries, selectPendingReminders } from './schedule';
 import type { Reminder } from './schema';
 
 type NotificationTrigger =
@@ -79,9 +79,9 @@ export function planNotifications(
   now: Date,
 ): NotificationRequest[] {
   const localNow = toLocalDateTime(now);
-  const requestLists = reminders
-    .filter(({ done }) => !done)
-    .map((reminder) => listReminderRequests(reminder, localNow));
+  const requestLists = selectPendingReminders(reminders).map((reminder) =>
+    listReminderRequests(reminder, localNow),
+  );
   const sortByTime = (requests: NotificationRequest[]) =>
     sortByKey(requests, ({ timestamp }) => timestamp);
   return [

@@ -10,6 +10,10 @@ export interface ReminderStatus {
   state: 'overdue' | 'upcoming' | 'done';
 }
 
+export function selectPendingReminders(reminders: readonly Reminder[]): Reminder[] {
+  return reminders.filter(({ done }) => !done);
+}
+
 export function getReminderSeries({ fireAt, repeat }: Reminder): Series | undefined {
   return repeat === 'none' ? undefined : { anchor: fireAt, frequency: repeat };
 }
