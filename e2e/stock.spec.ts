@@ -21,6 +21,9 @@ test('starting with what is on the shelf needs no pour', async ({ app }) => {
     { onHand: 0 },
     { avgUnitCost: 5, densityGPerMl: 0.9 },
   ]);
+  await app.tapItem('Lavender Tin #1');
+  await app.selectMenuAction('Make again');
+  await expect(app.getField('Cure days')).toHaveValue('14');
 });
 
 test('a receipt is entered in its own units, with shipping split and previewed', async ({

@@ -20,7 +20,7 @@ export function useRecalculationOffer() {
     const choice = await overlays.showDialog({
       title: `Recalculate ${formatCount(changes.length, 'batch', 'batches')}?`,
       message:
-        'Your purchases now give a different cost per candle. Recalculating also updates the profit on candles already sold.',
+        'Here is the cost per candle that your purchases now give. Recalculating also updates the profit on candles already sold.',
       details: changes.map(({ batch, unitCost, totalCost }) => ({
         label: getBatchName(records.getTables(), batch),
         caption: `Whole batch ${formatCurrency(batch.totalCost ?? 0)} to ${formatCurrency(totalCost)}`,

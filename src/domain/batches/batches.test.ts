@@ -119,6 +119,18 @@ describe('recalculation', () => {
     ).toBeUndefined();
   });
 
+  test('is offered when a free purchase completes a cost without changing it', () => {
+    const ledger = createRecipeLedger();
+    ledger.pourBatch('batch', 10);
+    const beforePurchase = ledger.tables;
+    ledger.addPurchase('wax', 5000, 0);
+    expect(domain.listCostChanges(beforePurchase, ledger.tables)).toMatchObject([{ totalCost: 0 }]);
+    ledger.runCommand(domain.recalculateBatchCost, { id: 'batch' });
+    const batch = ledger.getRow('batches', 'batch');
+    expect(domain.findCostOmissions(batch.recipeSnapshot)).toBeUndefined();
+    expect(domain.findCostChange(ledger.tables, batch)).toBeUndefined();
+  });
+
   test('prices only the uncovered part at the next purchase', () => {
     const ledger = createRecipeLedger();
     ledger.addPurchase('wax', 100, 100);

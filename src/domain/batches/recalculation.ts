@@ -5,11 +5,11 @@ import { memoizeByIdentity } from '@/lib/memoize';
 import { getStockHistory } from '../inventory/queries';
 import { calculatePurchaseUnitCost, type ReplayEntry } from '../inventory/replay';
 import type { StockMovement } from '../inventory/schema';
-import { calculatePourCost } from '../recipes/costing';
+import { calculatePourCost, findCostOmissions } from '../recipes/costing';
 import { getRow, parseRow, updateRows } from '../rows';
 import type { Command, RecordTables } from '../tables';
 import { getPourSnapshot } from './pour-commands';
-import { batchSchema, type Batch } from './schema';
+import { batchSchema, type Batch, type RecipeSnapshot } from './schema';
 import { isProduced } from './status';
 
 /** A batch with the costs that recalculation would give it. */
@@ -73,11 +73,22 @@ function repriceBatch(tables: RecordTables, batch: Batch) {
   };
 }
 
-/** Returns `undefined` when recalculation does not apply or would leave the total unchanged. */
+function countUnpricedMaterials(snapshot: RecipeSnapshot | undefined): number {
+  return findCostOmissions(snapshot)?.unpricedMaterialIds.length ?? 0;
+}
+
+/**
+ * Returns `undefined` unless recalculation would change the total or price an omitted material. A
+ * free purchase does only the latter.
+ */
 export function findCostChange(tables: RecordTables, batch: Batch): CostChange | undefined {
   if (!isProduced(batch) || batch.isOpeningStock) return undefined;
-  const { totalCost, unitCost } = repriceBatch(tables, batch);
-  return totalCost === batch.totalCost ? undefined : { batch, totalCost, unitCost };
+  const { totalCost, unitCost, recipeSnapshot } = repriceBatch(tables, batch);
+  const resolvesOmission =
+    countUnpricedMaterials(recipeSnapshot) < countUnpricedMaterials(batch.recipeSnapshot);
+  return totalCost === batch.totalCost && !resolvesOmission
+    ? undefined
+    : { batch, totalCost, unitCost };
 }
 
 /**
