@@ -49,8 +49,9 @@ for (const { name, colorScheme, width, tables, stepLists } of VARIANTS) {
           .slice(startIndex, startIndex + SCREENS_PER_TEST)
           .entries()) {
           await test.step([url, ...buttonNames].join(' > '), async () => {
-            await page.evaluate(() => addEventListener('pagehide', () => localStorage.clear()));
-            await page.goto(url);
+            await app.resetApp(url);
+            if (tables)
+              expect(await app.readTable('movements')).toHaveLength(tables.movements.length);
             await expect(page.getByRole('heading').first()).toBeVisible();
             for (const buttonName of buttonNames) await app.tapButton(buttonName);
             await assertScreenQuality(

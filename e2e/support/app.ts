@@ -25,10 +25,17 @@ function createDriver(page) {
       await page.clock.install({ time: NOW });
       if (tables) {
         await page.addInitScript((entries) => {
-          if (localStorage.length === 0)
-            for (const [key, value] of entries) localStorage.setItem(key, value);
+          if (sessionStorage.getItem('isSeeded')) return;
+          sessionStorage.setItem('isSeeded', 'true');
+          localStorage.clear();
+          for (const [key, value] of entries) localStorage.setItem(key, value);
         }, createStorageEntries(tables));
       }
+      await page.goto(url);
+    },
+    /** Relaunches at `url` with the tables that were given to `openApp`. */
+    async resetApp(url) {
+      await page.evaluate(() => sessionStorage.removeItem('isSeeded'));
       await page.goto(url);
     },
     getButton: (name, scope = page) => scope.getByRole('button', { name, exact: true }),
