@@ -7,21 +7,43 @@ const LAYERS = [
   'app',
   'components',
   'hooks',
+  'navigation',
   'context',
-  'wording',
-  'forms',
+  'messages',
   'db',
   'services',
   'domain',
   'lib',
   'constants',
 ];
+/** The same order inside src/domain. */
+const DOMAIN_LAYERS = [
+  'index.ts',
+  'export',
+  'import',
+  'reports',
+  'commands',
+  'queries',
+  'ledger',
+  'schemas',
+];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: `./src/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((higherLayer) => `./src/${higherLayer}`),
-}));
+const createLayerZones = (directory, layers) =>
+  layers.slice(1).map((layer, index) => ({
+    target: `${directory}/${layer}`,
+    from: layers.slice(0, index + 1).map((higherLayer) => `${directory}/${higherLayer}`),
+  }));
+const layerZones = createLayerZones('./src', LAYERS);
+const domainZones = [
+  ...createLayerZones('./src/domain', DOMAIN_LAYERS),
+  {
+    target: LAYERS.filter((layer) => layer !== 'domain').map((layer) => `./src/${layer}`),
+    from: './src/domain',
+    except: ['./index.ts'],
+  },
+  { target: './src/db/migrations/format-*', from: ['./src/domain', './src/constants'] },
+];
 const toolingZone = { target: ['./src', './index.ts'], from: ['./dev', './e2e', './bench'] };
 
 const HERMES_MISSING_APIS = [
@@ -44,7 +66,10 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, toolingZone] }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, ...domainZones, toolingZone] },
+      ],
     },
   },
   {
@@ -86,6 +111,29 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/{app,components,hooks,navigation,messages,db,services}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['createContext'],
+          message: 'Contexts belong in src/context.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/hooks/**'],
+    rules: {
+      'no-restricted-exports': ['error', { restrictedNamedExportsPattern: '^(?!use[A-Z])' }],
+    },
+  },
+  {
+    files: ['src/domain/index.ts'],
+    rules: { 'no-restricted-syntax': ['error', 'ExportAllDeclaration'] },
   },
   {
     files: TEST_FILES,

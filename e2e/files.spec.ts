@@ -32,7 +32,7 @@ test('a refused backup file names the cause and changes nothing', async ({ app }
   for (const [content, message] of [
     [backup.slice(0, 400), 'cut short'],
     ['date,channel\r\n', 'isn’t a Pourbook backup'],
-    [backup.replace('"formatVersion":1', '"formatVersion":2'), 'newer version'],
+    [backup.replace('"formatVersion":2', '"formatVersion":3'), 'newer version'],
     [serializeBackup({ ...tables, recipes: [] }, NOW), 'entry 1 in Batches refers to a record'],
   ]) {
     await app.uploadBackup(content);

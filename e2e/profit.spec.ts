@@ -115,6 +115,12 @@ test('the dashboard says when a sold batch has an incomplete cost', async ({ app
 
 test('periods select the sales by date, and custom periods need Pro', async ({ app }) => {
   const ledger = createPouredLedger();
+  ledger.runCommand(domain.correctPour, {
+    id: 'batch',
+    actualCount: 10,
+    wasteG: 0,
+    pourDate: '2026-12-01',
+  });
   ledger.addSale('sale', [['batch', 1, 1450]], { date: '2026-12-09' });
   ledger.runCommand(domain.saveExpense, {
     id: 'expense',

@@ -25,7 +25,7 @@ test.beforeEach(async ({ app, page }) => {
 
 for (const [key, value, title] of [
   ['batches', '[{', 'couldn’t be read'],
-  ['revision', '1:1', 'latest changes may be missing'],
+  ['revision', '2:1', 'latest changes may be missing'],
 ]) {
   test(`the snapshot restores records whose ${key} is ${value}`, async ({ app, page }) => {
     await relaunchWithValue(page, key, value);
@@ -43,7 +43,7 @@ test('newer data can be shared, and is kept until starting empty is confirmed', 
   app,
   page,
 }) => {
-  await relaunchWithValue(page, 'revision', '2:9');
+  await relaunchWithValue(page, 'revision', '3:9');
   await app.expectText('need a newer Pourbook');
   await app.tapButton('Start empty');
   await app.tapButton('Cancel');

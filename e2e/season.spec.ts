@@ -13,7 +13,7 @@ const MAKERS = [
     waxQuantity: '12.5',
     oilQuantity: '20',
     fillWeights: ['8.8', '4.4', '13.2'],
-    waxLeft: '120 oz',
+    waxLeft: '7.5 lb',
     formatAmount: (text) => `$${text}`,
     formatInput: (text) => text,
   },
@@ -25,7 +25,7 @@ const MAKERS = [
     waxQuantity: '6,25',
     oilQuantity: '625',
     fillWeights: ['275', '137,5', '412,5'],
-    waxLeft: '3.750 g',
+    waxLeft: '3,75 kg',
     formatAmount: (text) => `${text.replace('.', ',')} €`,
     formatInput: (text) => text.replace('.', ','),
   },
@@ -109,8 +109,9 @@ for (const { locale, formatAmount, formatInput, ...maker } of MAKERS) {
         await expect(app.getFigure()).toHaveText(formatAmount('203.10'));
         await app.tapItem('Soy wax');
         await app.tapItem(/Purchase/);
-        await app.saveFields({ 'Total cost': formatInput('50.00') });
-        await app.tapButton('Recalculate cost');
+        await app.getField('Total cost').first().fill(formatInput('50.00'));
+        await app.saveFields();
+
         await expect(app.getFigure()).toHaveText(maker.waxLeft);
         await assertScreenQuality(app, `season-${locale}-material`);
         await app.tapButton('Back');

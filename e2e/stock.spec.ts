@@ -1,7 +1,8 @@
 import * as domain from '@/domain';
 
-import { createPouredLedger, createRecipeLedger } from '../dev/testing/ledger';
+import { createJarLedger, createPouredLedger, createRecipeLedger } from '../dev/testing/ledger';
 import { expect, test } from './support/app';
+import { assertScreenQuality } from './support/screen-quality';
 
 test('starting with what is on the shelf needs no pour', async ({ app }) => {
   await app.openApp('/inventory', createRecipeLedger().tables);
@@ -43,7 +44,7 @@ test('a receipt is entered in its own units, with shipping split and previewed',
     'Shipping and tax (optional)': '9.99',
   });
   await expect(app.getItem('With shipping and tax')).toContainText(['$37.49', '$12.50']);
-  await expect(app.getItem('New average')).toContainText(['$0.008265 / g', '$0.02642 / ml']);
+  await expect(app.getItem('New average')).toContainText(['$3.749 / lb', '$0.7812 / fl oz']);
   await app.saveFields();
   await expect
     .poll(() => app.readTable('movements'))
@@ -65,9 +66,7 @@ test('a weight shown in ounces is unchanged by saving', async ({ app }) => {
     .toMatchObject([{ name: 'Renamed', fillWeightG: 220 }]);
 });
 
-test('a wrong purchase is corrected, and its batch is recalculated only on request', async ({
-  app,
-}) => {
+test('a wrong purchase and a wrong pour are corrected', async ({ app }) => {
   const ledger = createRecipeLedger();
   ledger.addPurchase('wax', 1000, 1200);
   ledger.addPurchase('wax', 1000, 140000);
@@ -75,12 +74,7 @@ test('a wrong purchase is corrected, and its batch is recalculated only on reque
   await app.openApp('/materials/wax', ledger.tables);
   await app.tapItem('$1,400.00');
   await app.saveFields({ 'Total cost': '14.00' });
-  await expect(app.getDialog()).toContainText('$141.20 → $2.60');
-  await app.tapButton('Keep old cost');
   await app.tapItem('Used in batch');
-  await expect(app.getFigure()).toHaveText('$141.20');
-  await app.tapButton('Recalculate cost');
-  await app.getButton('Recalculate cost', app.getDialog()).click();
   await expect(app.getFigure()).toHaveText('$2.60');
   await app.selectMenuAction('Correct pour');
   await app.saveFields({ 'Candles made': '4', 'Wasted wax (optional)': '200' });
@@ -90,10 +84,9 @@ test('a wrong purchase is corrected, and its batch is recalculated only on reque
 test('a count sets the stock, and deleting it can be undone', async ({ app }) => {
   await app.openApp('/materials/wax', createPouredLedger().tables);
   await app.tapButton('Adjust');
-  await app.selectChoice('Set counted amount');
   await app.saveFields({ Quantity: '2,750' });
-  await expect(app.getItem('Count correction')).toContainText('−250 g');
-  await app.tapItem('Count correction');
+  await expect(app.getItem('Count')).toContainText('−250 g');
+  await app.tapItem('Count');
   await app.tapButton('Delete adjustment');
   await expect(app.getFigure()).toHaveText('3,000 g');
   await app.tapButton('Undo');
@@ -142,4 +135,77 @@ test('an unreferenced material is found by search, deleted and restored', async 
   await app.expectText('Nothing matches');
   await app.tapButton('Undo');
   await expect(app.getItem('Crème brûlée')).toBeVisible();
+});
+
+test('a material created inside a purchase is stocked once, and remembers its unit', async ({
+  app,
+  page,
+}) => {
+  await app.openApp('/purchases/new');
+  await app.tapButton('New material');
+  await app.fillFields({ Name: 'Soy wax' });
+  await expect(app.getField('Amount you have')).toHaveCount(0);
+  await app.saveFields();
+  await app.pickOption('Quantity unit', 'Pounds');
+  await app.saveFields({ Quantity: '10', 'Total cost': '30' });
+  await app.tapTab('Inventory');
+  await app.tapItem('10 lb');
+  await expect(app.getItem('Average cost')).toContainText('$3.00 / lb');
+  await app.tapItem('+10 lb');
+  await expect(app.getField('Quantity')).toHaveValue('10');
+  await app.tapButton('Back');
+  await app.tapButton('Add purchase');
+  await expect(page.getByRole('button', { name: 'Quantity unit, Pounds' })).toBeVisible();
+});
+
+test('a category keeps a chosen unit, and another unit never reinterprets a typed amount', async ({
+  app,
+}) => {
+  await app.openApp('/materials/new');
+  await app.fillFields({ Name: 'Fig oil', 'Amount you have': '450' });
+  await app.selectChoice('Volume');
+  await app.expectText('This was 450 g.');
+  await expect(app.getField('Amount you have')).toHaveValue('');
+  await app.fillFields({ Density: '0.9', 'Amount you have': '500', 'What that amount cost': '25' });
+  await expect(app.getText('This was 450 g.')).toHaveCount(0);
+  await app.selectChoice('Fragrance');
+  await app.saveFields();
+  await expect
+    .poll(() => app.readTable('materials'))
+    .toMatchObject([{ unit: 'ml', onHand: 500, densityGPerMl: 0.9 }]);
+});
+
+test('a duplicate name offers the archived material that has it', async ({ app, page }) => {
+  const ledger = createJarLedger();
+  ledger.runCommand(domain.setMaterialArchived, { id: 'jar', archived: true });
+  await app.openApp('/materials/new', ledger.tables);
+  await app.saveFields({ Name: 'amber JAR ' });
+  await app.expectText('You already have “Amber jar”, in your archive.');
+  await assertScreenQuality(app, 'state-duplicate-name');
+  await app.tapButton('Unarchive it');
+  await app.tapButton('Discard');
+  await expect(page).toHaveURL('/materials/jar');
+  expect(await app.readTable('materials')).toMatchObject([{}, { archived: false }]);
+});
+
+test('a plan shows both shortages, and the restock list covers them in whole packs', async ({
+  app,
+  page,
+}) => {
+  const ledger = createJarLedger();
+  ledger.addPurchase('jar', 24, 4800);
+  ledger.planBatch('other', 15);
+  await app.openApp('/batches/new?recipeId=recipe', ledger.tables);
+  await app.fillFields({ 'Number of candles': '25' });
+  await app.expectText('1 pc short · 16 pcs short with your other plans');
+  await app.saveFields();
+  await app.expectText('To pour on');
+  await page.goto('/materials/jar/edit');
+  await app.tapButton('Sold in packs');
+  await app.saveFields({ 'Pack size': '1.5' });
+  await app.expectText('Enter a whole number of vessels.');
+  await app.saveFields({ 'Pack size': '12' });
+  await app.tapTab('Inventory');
+  await app.tapButton('Restock (1)');
+  await expect(app.getItem('Amber jar')).toContainText('Buy 24 pcs');
 });

@@ -10,7 +10,12 @@ import { createFakeNotifications } from '../dev/fakeNotifications';
 import { createFakeSnapshotFiles } from '../dev/fakeSnapshotFiles';
 import { createMemoryStorage } from '../dev/memoryStorage';
 import { NOW } from '../dev/testing/ledger';
-import { createScreenTables, RECORD_ROUTES, STATIC_ROUTES } from '../dev/testing/screens';
+import {
+  createScreenTables,
+  MISSING_ROUTES,
+  RECORD_ROUTES,
+  STATIC_ROUTES,
+} from '../dev/testing/screens';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -55,5 +60,6 @@ test.each([...STATIC_ROUTES, ...RECORD_ROUTES])('%s renders without errors', asy
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.getAllByRole('heading', { includeHiddenElements: true }).length).toBeGreaterThan(0);
   expect(screen.queryByText('Something went wrong')).toBeNull();
+  expect(screen.queryByText('Not found') !== null).toBe(MISSING_ROUTES.includes(initialUrl));
   expect(errorSpy).not.toHaveBeenCalled();
 });

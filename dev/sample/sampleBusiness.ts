@@ -16,18 +16,23 @@ export function createSampleBusiness(now: Date): domain.Tables {
     batchCount: 30,
     random,
   });
-  tables = domain.saveSupplierOrder(tables, {
-    date: getDate(-10),
-    shippingAndTax: 1895,
-    lines: SAMPLE_MATERIALS.filter(({ id }) => id !== 'amber-jar' && id !== 'fig-oil').map(
-      ({ id, packQuantity, packCost }) => ({
-        id: `last-order-${id}`,
-        materialId: id,
-        quantity: packQuantity,
-        totalCost: packCost,
-      }),
-    ),
-  });
+  tables = domain.saveSupplierOrder(
+    tables,
+    {
+      id: 'last-order',
+      date: getDate(-10),
+      shippingAndTax: 1895,
+      lines: SAMPLE_MATERIALS.filter(({ id }) => id !== 'amber-jar' && id !== 'fig-oil').map(
+        ({ id, packQuantity, packCost }) => ({
+          id: `last-order-${id}`,
+          materialId: id,
+          quantity: packQuantity,
+          totalCost: packCost,
+        }),
+      ),
+    },
+    context,
+  );
   tables = domain.planAndPourBatch(
     tables,
     {

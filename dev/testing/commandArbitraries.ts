@@ -23,9 +23,17 @@ const [movementId, saleId, expenseId, reminderId] = ['movement', 'sale', 'expens
 const [recipeId, batchId, writeOffId] = ['recipe', 'batch', 'write-off'].map((prefix) =>
   createIdArbitrary(prefix),
 );
-const date = fc.constantFrom('2027-01-01', '2027-01-31', '2027-02-28', '2027-06-15', '2027-12-31');
+const date = fc.constantFrom(
+  '2026-11-30',
+  '2027-01-01',
+  '2027-01-03',
+  '2027-01-05',
+  '2027-01-07',
+  '2027-01-07',
+  '2027-01-31',
+);
 const amount = fc.integer({ min: 0, max: 20_000 });
-const quantity = createHundredthsArbitrary(0, 5000);
+const quantity = fc.oneof(createHundredthsArbitrary(0, 5000), fc.nat(100));
 const count = fc.integer({ min: 0, max: 14 });
 const smallCount = fc.integer({ min: 1, max: 6 });
 const repeat = fc.constantFrom(...domain.REPEAT_VALUES);
@@ -44,7 +52,11 @@ const COMMAND_FIELDS = {
   setMaterialArchived: { id: materialId, archived: fc.boolean() },
   removeMaterial: { id: materialId },
   savePurchase: purchase,
+  saveOpeningStock: purchase,
+  markOpeningStock: { id: movementId, isOpeningStock: fc.boolean() },
+  removeSupplierOrder: { id: createIdArbitrary('order') },
   saveSupplierOrder: {
+    id: createIdArbitrary('order'),
     date,
     shippingAndTax: amount,
     lines: fc.array(fc.record({ ...purchase, id: fc.uuid() }), { minLength: 1, maxLength: 3 }),
@@ -60,10 +72,13 @@ const COMMAND_FIELDS = {
   removeMovement: { id: movementId },
   saveRecipe: {
     id: recipeId,
-    name: fc.constant('Recipe'),
+    name: fc.constantFrom('Fig', 'Cedar', 'Rose', 'Pine'),
     fillWeightG: createHundredthsArbitrary(1, 400),
     fragranceLoadPct: createHundredthsArbitrary(0, 16),
-    fragranceMaterialId: createOptionalArbitrary(fc.constant('oil')),
+    fragrances: fc.array(
+      fc.record({ materialId: fc.constantFrom('oil', 'coconut'), parts: smallCount }),
+      { maxLength: 2 },
+    ),
     vesselMaterialId: createOptionalArbitrary(fc.constant('jar')),
     waxes: fc.integer({ min: 1, max: 999 }).map((tenths) => [
       { materialId: 'wax', percent: tenths / 10 },
@@ -83,7 +98,7 @@ const COMMAND_FIELDS = {
   markBatchCured: { id: batchId },
   cancelBatch: { id: batchId },
   saveBatchReview: { id: batchId, rating: smallCount, resultNotes: fc.string() },
-  recalculateBatchCost: { id: batchId },
+
   saveWriteOff: {
     id: writeOffId,
     batchId,
@@ -149,7 +164,7 @@ const INPUT_ARBITRARIES = {
       densityGPerMl,
     })),
 };
-const WEIGHTS = { saveSale: 6, savePurchase: 4, planAndPourBatch: 2, recalculateBatchCost: 2 };
+const WEIGHTS = { saveSale: 6, savePurchase: 4, planAndPourBatch: 2, saveStockCount: 2 };
 
 export const COMMAND_NAMES = Object.keys(INPUT_ARBITRARIES);
 

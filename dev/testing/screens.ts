@@ -9,7 +9,7 @@ const LONG_NAME = 'Midnight Blackberry, Bay and Smoked Sandalwood Extravaganza!'
 export function createScreenTables(isExtreme) {
   const ledger = createLedger();
   ledger.tables = createSampleBusiness(NOW);
-  const getAmount = (usual) => (isExtreme ? 999_999_999 : usual);
+  const getAmount = (amount) => (isExtreme ? 999_999_999 : amount);
   ledger.addPurchase('soy-wax', 5000, getAmount(4100), 'purchase');
   ledger.runCommand(domain.saveAdjustment, {
     id: 'adjustment',
@@ -18,6 +18,14 @@ export function createScreenTables(isExtreme) {
     reason: 'damage',
     date: DATE,
   });
+  ledger.runCommand(domain.saveOpeningStock, {
+    id: 'opening',
+    materialId: 'label',
+    quantity: 150,
+    totalCost: 3300,
+    date: '2026-12-29',
+  });
+  ledger.countStock('cotton-wick', 90, DATE);
   ledger.pourBatch('batch', 12, { recipeId: 'vanilla-jar', pourDate: '2026-12-30', cureDays: 7 });
   ledger.addSale(
     'sale',
@@ -60,6 +68,8 @@ export function createScreenTables(isExtreme) {
   return ledger.tables;
 }
 
+export const MISSING_ROUTES = ['/batches/unknown', '/unknown'];
+
 /** Routes that need no record. */
 export const STATIC_ROUTES = [
   '/',
@@ -88,8 +98,7 @@ export const STATIC_ROUTES = [
   '/settings',
   '/privacy',
   '/delete-data',
-  '/batches/unknown',
-  '/unknown',
+  ...MISSING_ROUTES,
 ];
 
 export const RECORD_ROUTES = [
@@ -98,6 +107,8 @@ export const RECORD_ROUTES = [
   '/materials/soy-wax/adjust',
   '/movements/purchase',
   '/movements/adjustment',
+  '/movements/opening',
+  '/movements/last-order-soy-wax',
   '/recipes/vanilla-jar',
   '/batches/new?sourceId=batch',
   '/batches/planned-batch',
@@ -119,6 +130,9 @@ export const OVERLAY_STEPS = [
   ['/batches/batch', 'More actions', 'Mark sold out'],
   ['/batches/curing-batch', 'More actions', 'Cancel batch'],
   ['/batches/planned-batch/pour', 'Mark poured'],
+  ['/batches/planned-batch/pour', 'Mark poured', 'No'],
+  ['/movements/last-order-soy-wax', 'Delete purchase'],
+  ['/movements/last-order-soy-wax', 'Delete purchase', 'View'],
   ['/materials/soy-wax', 'More actions', 'Delete'],
   ['/movements/purchase', /^Quantity unit/],
   ['/movements/purchase', 'Delete purchase'],

@@ -7,10 +7,14 @@ import { createReplicatedStorage } from '@/db/replicated-storage';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { NOW } from '../../dev/testing/ledger';
 
-/** Returns the localStorage entries in which MMKV's web build would hold `tables`. */
-function createStorageEntries(tables) {
+function createStorageContents(tables) {
   const { contents, createKeyValueStore } = createMemoryStorage();
   createReplicatedStorage(createKeyValueStore).commitTables(tables);
+  return contents;
+}
+
+/** Returns the localStorage entries in which MMKV's web build would hold `contents`. */
+function createStorageEntries(contents) {
   return Object.entries(contents).flatMap(([id, values]) =>
     Object.entries(values).map(([key, value]) => [`${id}\\${key}`, value]),
   );
@@ -21,15 +25,16 @@ function createDriver(page) {
   const selectVisible = (locator) => locator.filter({ visible: true });
   const app = {
     page,
-    async openApp(url = '/', tables?) {
+    openApp: (url = '/', tables?) => app.openStorage(url, tables && createStorageContents(tables)),
+    async openStorage(url, contents) {
       await page.clock.install({ time: NOW });
-      if (tables) {
+      if (contents) {
         await page.addInitScript((entries) => {
           if (sessionStorage.getItem('isSeeded')) return;
           sessionStorage.setItem('isSeeded', 'true');
           localStorage.clear();
           for (const [key, value] of entries) localStorage.setItem(key, value);
-        }, createStorageEntries(tables));
+        }, createStorageEntries(contents));
       }
       await page.goto(url);
     },
@@ -113,19 +118,22 @@ function createDriver(page) {
 export const test = base.extend({
   expectedErrorText: [undefined, { option: true }],
   app: async ({ page, baseURL, expectedErrorText }, runTest) => {
-    const problems = [];
-    page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
-    page.on('pageerror', (error) => problems.push(error.message));
+    const errorMessages = [];
+    page.on(
+      'console',
+      (message) => message.type() === 'error' && errorMessages.push(message.text()),
+    );
+    page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on(
       'request',
       (request) =>
         new URL(request.url()).origin !== baseURL &&
         !request.url().startsWith('data:') &&
-        problems.push(request.url()),
+        errorMessages.push(request.url()),
     );
     await runTest(createDriver(page));
     expect(
-      problems.filter((problem) => !expectedErrorText || !problem.includes(expectedErrorText)),
+      errorMessages.filter((message) => !expectedErrorText || !message.includes(expectedErrorText)),
     ).toEqual([]);
   },
 });

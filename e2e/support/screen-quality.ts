@@ -3,8 +3,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from './app';
 
 /** Runs in the page. Lists controls below the minimum touch size and text that leaves its box or the window. */
-function listLayoutProblems() {
-  const problems = [];
+function listLayoutViolations() {
+  const violations = [];
   for (const element of document.querySelectorAll('body div, body button, body input, h1, h2')) {
     const { left, right, width, height } = element.getBoundingClientRect();
     if (!element.checkVisibility() || width === 0) continue;
@@ -13,16 +13,16 @@ function listLayoutProblems() {
       element.matches('button, [role=radio], [role=checkbox], [role=tab]') &&
       Math.min(width, height) < 43.5
     )
-      problems.push(`small target: ${description}`);
+      violations.push(`small target: ${description}`);
     const isText =
       element.dir === 'auto' && element.children.length === 0 && !element.matches('input');
     const isOutsideWindow =
       (left < -1 || right > innerWidth + 1) && !element.closest('[role=radiogroup]');
     if (isText && (element.scrollWidth > element.clientWidth + 1 || isOutsideWindow))
-      problems.push(`overflow: ${description}`);
+      violations.push(`overflow: ${description}`);
   }
-  if (document.documentElement.scrollWidth > innerWidth) problems.push('overflow: document');
-  return problems;
+  if (document.documentElement.scrollWidth > innerWidth) violations.push('overflow: document');
+  return violations;
 }
 
 /** Also saves a screenshot when SCREENSHOT_DIRECTORY is set. */
@@ -32,7 +32,7 @@ export async function assertScreenQuality({ page, getText }, screenshotName) {
     await page.screenshot({ path: `${process.env.SCREENSHOT_DIRECTORY}/${screenshotName}.png` });
 
   await expect.soft(getText(/undefined|NaN|\b[a-z]+_[a-z]+\b/)).toHaveCount(0);
-  expect.soft(await page.evaluate(listLayoutProblems)).toEqual([]);
+  expect.soft(await page.evaluate(listLayoutViolations)).toEqual([]);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])

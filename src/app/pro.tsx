@@ -1,6 +1,6 @@
 import { Paywall } from '@/components/pro/paywall';
 import { useRouteParams } from '@/hooks/use-route-params';
-import { PRO_REASON_MESSAGES } from '@/wording/error-messages';
+import { PRO_REASON_MESSAGES } from '@/messages/error-messages';
 
 export default function ProRoute() {
   const reason = useRouteParams().getText('reason');

@@ -12,6 +12,8 @@ export const RANGES = {
   positiveAmount: { min: 1, max: MAX_MINOR_UNITS },
   quantity: { min: 0, max: MAX_QUANTITY },
   positiveQuantity: { min: 0.01, max: MAX_QUANTITY },
+  quantityPerCandle: { min: 0.0001, max: MAX_QUANTITY },
+  parts: { min: 0.01, max: 1000 },
   density: { min: 0.1, max: 5 },
   fragranceLoad: { min: 0, max: 15 },
   waxPercent: { min: 0.01, max: 100 },

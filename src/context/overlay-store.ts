@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 interface ToastRequest {
   message: string;
   isError?: boolean;
-  onUndo?: () => void;
+  actions?: readonly { label: string; onPress(): void }[];
 }
 
 interface DialogAction<Value extends string = string> {
@@ -12,7 +12,7 @@ interface DialogAction<Value extends string = string> {
   variant?: 'primary' | 'tinted' | 'danger';
 }
 
-interface DialogRequest<Value extends string = string> {
+export interface DialogRequest<Value extends string = string> {
   title: string;
   message?: string;
   details?: readonly { label: string; caption?: string; value: string }[];

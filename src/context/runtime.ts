@@ -18,7 +18,7 @@ export function createRuntime(services: Services) {
   const records = openRecordStore({
     ...services,
     generateId,
-    defaultCurrencySymbol: deviceLocale.currencySymbol,
+    deviceSettings: deviceLocale,
   });
   return {
     services,

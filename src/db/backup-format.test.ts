@@ -3,22 +3,28 @@ import * as fc from 'fast-check';
 import * as domain from '@/domain';
 import { ALL_TIME } from '@/lib/calendar';
 
-import { BackupError, parseBackup, readBackupFile, serializeBackup } from './backup-format';
-import backup from './fixtures/backup-v1.json';
+import { parseBackup, readBackupFile, serializeBackup } from './backup-format';
+import backupV1 from './fixtures/backup-v1.json';
+import { FormatError } from './format-error';
+import { FORMAT_VERSION } from './migrations/steps';
 
-const BACKUP_TEXT = JSON.stringify(backup);
+const BACKUP_TEXT = serializeBackup(
+  parseBackup(JSON.stringify(backupV1)).tables,
+  new Date(backupV1.createdAt),
+);
+const backup = JSON.parse(BACKUP_TEXT);
 
 function getErrorCode(text) {
   try {
     parseBackup(text);
   } catch (error) {
-    if (error instanceof BackupError) return error.code;
+    if (error instanceof FormatError) return error.code;
     throw error;
   }
 }
 
-function mutateBackup(mutate) {
-  const copy = JSON.parse(BACKUP_TEXT);
+function mutateBackup(mutate, source = backup) {
+  const copy = JSON.parse(JSON.stringify(source));
   mutate(copy.tables, copy);
   return JSON.stringify(copy);
 }
@@ -53,12 +59,14 @@ test('an unknown key is dropped', () => {
 
 test.each([
   ['empty', ' \n'],
-  ['foreign', 'date,channel'],
-  ['foreign', '{"version":1}'],
-  ['foreign', 'null'],
+  ['unrecognized_format', 'date,channel'],
+  ['unrecognized_format', '{"version":1}'],
+  ['unrecognized_format', 'null'],
   [
     'newer_format',
-    mutateBackup((_tables, file) => Object.assign(file, { formatVersion: 2, tables: 'changed' })),
+    mutateBackup((_tables, file) =>
+      Object.assign(file, { formatVersion: FORMAT_VERSION + 1, tables: 'changed' }),
+    ),
   ],
   ['invalid_value', mutateBackup((tables) => delete tables.sales)],
   ['invalid_value', mutateBackup((_tables, file) => (file.formatVersion = '1'))],
@@ -67,10 +75,18 @@ test.each([
   ['duplicate_id', mutateBackup((tables) => tables.expenses.push(tables.expenses[0]))],
   ['missing_reference', mutateBackup((tables) => (tables.sales[0].lines[0].batchId = 'unknown'))],
   ['missing_reference', mutateBackup((tables) => tables.materials.shift())],
-  ['inconsistent_totals', mutateBackup((tables) => tables.movements.shift())],
-  ['inconsistent_totals', mutateBackup((tables) => tables.sales.pop())],
+  ['missing_reference', mutateBackup((tables) => tables.supplierOrders.shift())],
+  ['inconsistent_totals', mutateBackup((tables) => (tables.sales[0].lines[0].qty = 1000))],
 ])('case %# is refused as %s', (expected, text) => {
   expect(getErrorCode(text)).toBe(expected);
+});
+
+test('derived fields are rebuilt, not trusted', () => {
+  const text = mutateBackup((tables) => {
+    tables.materials[0].onHand = 1;
+    tables.batches[0].unitsRemaining = 999;
+  });
+  expect(parseBackup(text).tables).toEqual(backup.tables);
 });
 
 test('an oversized file is refused without being read', async () => {
@@ -91,33 +107,38 @@ test('every truncation after the format name is reported as truncated', () => {
   );
 });
 
-test('any replaced or removed value gives a named error or tables that every query accepts', () => {
-  const replacement = fc.oneof(
-    fc.jsonValue(),
-    fc.integer({ min: -5, max: 2000 }),
-    fc.constantFrom(undefined, [], 'wax', 'batch', 'planned', 'purchase', 1e308),
-  );
-  fc.assert(
-    fc.property(fc.constantFrom(...listPaths(backup)), replacement, (path, value) => {
-      const text = mutateBackup(
-        (_tables, file) =>
-          (path.slice(0, -1).reduce((parent, key) => parent[key], file)[path.at(-1)] = value),
-      );
-      if (getErrorCode(text)) return;
-      const { tables } = parseBackup(text);
-      const now = new Date('2027-06-01T12:00');
-      const results = [
-        domain.calculateProfit(tables, ALL_TIME),
-        domain.calculateProfitByRecipe(tables, ALL_TIME),
-        domain.buildCsvFiles(tables, domain.EXPORT_NAMES, ALL_TIME).length,
-        domain.listRestockItems(tables).map(({ quantityToBuy }) => quantityToBuy),
-        tables.batches.map((batch) => domain.findCostChange(tables, batch)?.totalCost ?? 0),
-        domain.planNotifications(tables.reminders, now).map(({ timestamp }) => timestamp),
-        domain.applyDueEvents(tables, undefined, { now, generateId: () => 'id' }).expenses.length,
-      ];
-      // JSON encodes NaN and Infinity as null.
-      expect(JSON.stringify(results)).not.toContain('null');
-    }),
-    { seed: 5, numRuns: 4000 },
-  );
-});
+test.each([backupV1, backup])(
+  'any replaced or removed value of format $formatVersion gives a named error or tables that every query accepts',
+  (source) => {
+    const replacement = fc.oneof(
+      fc.jsonValue(),
+      fc.integer({ min: -5, max: 2000 }),
+      fc.constantFrom(undefined, [], 'wax', 'batch', 'planned', 'purchase', 1e308),
+    );
+    fc.assert(
+      fc.property(fc.constantFrom(...listPaths(source)), replacement, (path, value) => {
+        const text = mutateBackup(
+          (_tables, file) =>
+            (path.slice(0, -1).reduce((parent, key) => parent[key], file)[path.at(-1)] = value),
+          source,
+        );
+        if (getErrorCode(text)) return;
+        const { tables } = parseBackup(text);
+        const now = new Date('2027-06-01T12:00');
+        const results = [
+          domain.calculateProfit(tables, ALL_TIME),
+          domain.calculateProfitByRecipe(tables, ALL_TIME),
+          domain.buildCsvFiles(tables, domain.EXPORT_NAMES, ALL_TIME).length,
+          domain.listRestockItems(tables).map(({ quantityToBuy }) => quantityToBuy),
+          tables.batches.map((batch) => domain.listBatchCostLines(tables, batch.id)),
+          domain.calculateStockValue(tables, '2027-01-07').materials.total,
+          domain.planNotifications(tables.reminders, now).map(({ timestamp }) => timestamp),
+          domain.applyDueEvents(tables, undefined, { now, generateId: () => 'id' }).expenses.length,
+        ];
+        // JSON encodes NaN and Infinity as null.
+        expect(JSON.stringify(results)).not.toContain('null');
+      }),
+      { seed: 5, numRuns: 4000 },
+    );
+  },
+);

@@ -2,9 +2,11 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   createEmptyTables,
+  DomainError,
   settingsSchema,
   type BusinessTables,
   type Command,
+  type Settings,
   type TableChange,
   type Tables,
 } from '@/domain';
@@ -14,7 +16,7 @@ import type { Services, SnapshotFiles } from '@/services/types';
 
 import { serializeBackup } from './backup-format';
 import { createReplicatedStorage } from './replicated-storage';
-import { assertValidChanges } from './table-validation';
+import { assertValidChanges } from './validation';
 
 export type RecoveryReason = 'unreadable' | 'newer_format' | 'snapshot_ahead';
 
@@ -27,8 +29,8 @@ interface RecordState {
 interface RecordStoreOptions extends Pick<Services, 'createKeyValueStore' | 'clock'> {
   files: SnapshotFiles;
   generateId(): string;
-  /** Used for a new installation when it is a valid setting. */
-  defaultCurrencySymbol?: string;
+  /** Each is used for a new installation when it is a valid setting. */
+  deviceSettings?: Partial<Pick<Settings, 'currencySymbol' | 'weightDisplay'>>;
 }
 
 /** Loads the tables synchronously and provides the only write path to them. */
@@ -37,18 +39,17 @@ export function openRecordStore({
   files,
   clock,
   generateId,
-  defaultCurrencySymbol,
+  deviceSettings,
 }: RecordStoreOptions) {
   const storage = createReplicatedStorage(createKeyValueStore);
   const enqueueSnapshotTask = createTaskQueue();
 
   function createInitialTables(): Tables {
     const tables = createEmptyTables();
-    const localized = settingsSchema.safeParse({
-      ...tables.settings,
-      currencySymbol: defaultCurrencySymbol,
-    });
-    return { ...tables, settings: localized.data ?? tables.settings };
+    const { currencySymbol, weightDisplay = tables.settings.weightDisplay } = deviceSettings ?? {};
+    const settings = { ...tables.settings, weightDisplay };
+    const localized = settingsSchema.safeParse({ ...settings, currencySymbol });
+    return { ...tables, settings: localized.data ?? settings };
   }
 
   /** An unreadable snapshot directory must not block readable replicas. */
@@ -96,6 +97,16 @@ export function openRecordStore({
     return command(getTables(), input, { now: clock.getNow(), generateId });
   }
 
+  /** Like `previewCommand`, but returns `undefined` for a DomainError. */
+  function tryCommand<Input>(command: Command<Input>, input: NoInfer<Input>): Tables | undefined {
+    try {
+      return previewCommand(command, input);
+    } catch (error) {
+      if (error instanceof DomainError) return undefined;
+      throw error;
+    }
+  }
+
   function executeCommand<Input>(command: Command<Input>, input: NoInfer<Input>): TableChange {
     const { tables: previous, recoveryReason } = state.getState();
     if (recoveryReason)
@@ -107,7 +118,7 @@ export function openRecordStore({
 
   /** Replaces everything but the entitlement in one commit, which also ends recovery. */
   function replaceRecords(tables: BusinessTables): void {
-    commitTables({ ...tables, entitlement: getTables().entitlement });
+    commitTables({ ...tables, entitlement: getTables().entitlement, installation: {} });
   }
 
   /** Commits a new installation's empty tables, or repairs a stale replica. Runs after first render. */
@@ -140,6 +151,7 @@ export function openRecordStore({
     state,
     getTables,
     previewCommand,
+    tryCommand,
     executeCommand,
     replaceRecords,
     verifyStorage,

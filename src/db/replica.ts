@@ -1,8 +1,20 @@
-import { RECORD_TABLE_NAMES, TABLE_NAMES, type TableName, type Tables } from '@/domain';
+import * as z from 'zod/mini';
+
+import {
+  createEmptyTables,
+  RECORD_TABLE_NAMES,
+  TABLE_NAMES,
+  type DeviceTables,
+  type TableName,
+  type Tables,
+} from '@/domain';
 import { parseJson } from '@/lib/json';
 import type { KeyValueStore } from '@/services/types';
 
-import { findSchemaViolation, FORMAT_VERSION } from './table-validation';
+import { decodeTables } from './decode-tables';
+import { FormatError } from './format-error';
+import { FORMAT_VERSION } from './migrations/steps';
+import { getTableSchema } from './validation';
 
 /** The JSON text of each table. */
 export type TableTexts = Record<TableName, string>;
@@ -12,7 +24,21 @@ const REVISION_KEY = 'revision';
 /** MMKV's `clearAll` leaves the first memory page readable; pages are at most 16 KiB. */
 const FILLER_LENGTH = 32 * 1024;
 
-export function readReplicaHeader(replica: KeyValueStore) {
+export interface ReplicaHeader {
+  formatVersion: number;
+  revision: number;
+}
+
+export interface ReplicaContent extends ReplicaHeader {
+  tables: Tables;
+  texts: TableTexts;
+  /** False when decoding changed anything, as a migration does, so that `texts` must be rewritten. */
+  isExact: boolean;
+}
+
+export function readReplicaHeader(
+  replica: Pick<KeyValueStore, 'getString'>,
+): ReplicaHeader | undefined {
   const match = /^(\d+):(\d+)$/.exec(replica.getString(REVISION_KEY) ?? '');
   return match ? { formatVersion: Number(match[1]), revision: Number(match[2]) } : undefined;
 }
@@ -21,14 +47,38 @@ export function collectTableTexts(getText: (tableName: TableName) => string): Ta
   return Object.fromEntries(TABLE_NAMES.map((name) => [name, getText(name)])) as TableTexts;
 }
 
-/** Returns `undefined` unless every table is valid. */
-export function parseTableTexts(texts: TableTexts): Tables | undefined {
-  const tables: Partial<Record<TableName, unknown>> = {};
-  for (const tableName of TABLE_NAMES) {
-    tables[tableName] = parseJson(texts[tableName]);
-    if (findSchemaViolation(tableName, tables[tableName])) return undefined;
+export function readTableTexts(replica: Pick<KeyValueStore, 'getString'>): TableTexts {
+  return collectTableTexts((name) => replica.getString(name) ?? '');
+}
+
+/** Returns `undefined` unless the records are valid. An invalid device table is reset. */
+export function decodeReplica(
+  header: ReplicaHeader,
+  texts: TableTexts,
+): ReplicaContent | undefined {
+  const raw = Object.fromEntries(TABLE_NAMES.map((name) => [name, parseJson(texts[name])]));
+  const readDeviceTable = <Name extends keyof DeviceTables>(name: Name) =>
+    z.validate(getTableSchema(name), raw[name])
+      ? (raw[name] as Tables[Name])
+      : createEmptyTables()[name];
+  try {
+    const { tables: businessTables, stockChanges } = decodeTables(header.formatVersion, raw);
+    const installation = readDeviceTable('installation');
+    const tables = {
+      ...businessTables,
+      entitlement: readDeviceTable('entitlement'),
+      installation: stockChanges.length > 0 ? { ...installation, stockChanges } : installation,
+    };
+    return {
+      ...header,
+      tables,
+      texts,
+      isExact: TABLE_NAMES.every((name) => tables[name] === raw[name]),
+    };
+  } catch (error) {
+    if (error instanceof FormatError) return undefined;
+    throw error;
   }
-  return tables as Tables;
 }
 
 /** False for a new replica and for one left by an interrupted commit of empty tables. */

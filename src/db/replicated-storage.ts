@@ -4,17 +4,18 @@ import { stringifyUpdate } from '@/lib/json';
 import { logFailure } from '@/lib/logging';
 import type { KeyValueStore, Services } from '@/services/types';
 
+import { FORMAT_VERSION } from './migrations/steps';
 import {
   collectTableTexts,
+  decodeReplica,
   eraseReplica,
   hasReplicaContent,
-  parseTableTexts,
   readRawReplica,
   readReplicaHeader,
+  readTableTexts,
   writeReplica,
-  type TableTexts,
+  type ReplicaContent,
 } from './replica';
-import { FORMAT_VERSION } from './table-validation';
 
 type LoadResult =
   { status: 'loaded'; tables: Tables } | { status: 'empty' | 'unreadable' | 'newer_format' };
@@ -27,7 +28,7 @@ export const REPLICA_IDS = ['records-a', 'records-b'] as const;
  */
 export function createReplicatedStorage(createKeyValueStore: Services['createKeyValueStore']) {
   let openedReplicas: KeyValueStore[] | undefined;
-  let committed: { tables: Tables; texts: TableTexts; revision: number } | undefined;
+  let committed: ReplicaContent | undefined;
   let highestRevision = 0;
   /** The replicas whose tables this process has validated or compared with `committed`. */
   const verifiedReplicas = new Set<KeyValueStore>();
@@ -47,12 +48,10 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
       (candidate) => -candidate.revision,
     )) {
       if (formatVersion > FORMAT_VERSION) return { status: 'newer_format' };
-      const texts = collectTableTexts((name) => replica.getString(name) ?? '');
-      const tables = parseTableTexts(texts);
-      if (!tables) continue;
-      committed = { tables, texts, revision };
+      committed = decodeReplica({ formatVersion, revision }, readTableTexts(replica));
+      if (!committed) continue;
       verifiedReplicas.add(replica);
-      return { status: 'loaded', tables };
+      return { status: 'loaded', tables: committed.tables };
     }
     return { status: getReplicas().some(hasReplicaContent) ? 'unreadable' : 'empty' };
   }
@@ -65,7 +64,7 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
     const { texts } = committed;
     const hasEqualTables =
       verifiedReplicas.has(replica) ||
-      TABLE_NAMES.every((name) => replica.getString(name) === texts[name]);
+      TABLE_NAMES.every((name) => (replica.getString(name) ?? '') === texts[name]);
     if (hasEqualTables) verifiedReplicas.add(replica);
     return hasEqualTables;
   }
@@ -81,10 +80,11 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
   /** Succeeds once one replica holds `tables`. After a throw, no replica holds them. */
   function commitTables(tables: Tables): void {
     const replicaStates = listReplicasStaleFirst();
-    const changedTableNames = committed && listChangedTableNames(committed.tables, tables);
+    const base = committed?.isExact ? committed : undefined;
+    const changedTableNames = base && listChangedTableNames(base.tables, tables);
     const revision = highestRevision + 1;
     const texts = collectTableTexts((name) =>
-      stringifyUpdate(tables[name], committed?.tables[name], committed?.texts[name]),
+      stringifyUpdate(tables[name], base?.tables[name], base?.texts[name]),
     );
     replicaStates.forEach(({ replica, isCurrent }, index) => {
       try {
@@ -94,12 +94,13 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
         logFailure(`Commit of revision=${revision} to the second replica`, error);
       }
     });
-    committed = { tables, texts, revision };
+    committed = { tables, texts, revision, formatVersion: FORMAT_VERSION, isExact: true };
     highestRevision = revision;
   }
 
   /** Rewrites stale replicas in full. With `shouldErase`, erases and rewrites each one in turn. */
   function repairReplicas({ shouldErase = false } = {}): void {
+    if (committed?.isExact === false) commitTables(committed.tables);
     if (!committed) return;
     for (const { replica, isCurrent } of listReplicasStaleFirst()) {
       if (shouldErase) eraseReplica(replica);

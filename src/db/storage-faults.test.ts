@@ -7,6 +7,10 @@ import {
   createSaleInput,
   DATE,
 } from '../../dev/testing/ledger';
+import datedStorageV1 from './fixtures/storage-v1-dated.json';
+import storageV1 from './fixtures/storage-v1.json';
+import { FORMAT_VERSION } from './migrations/steps';
+import { REPLICA_IDS } from './replicated-storage';
 
 const EXPENSE = { id: 'later', date: DATE, category: 'other', amount: 1 };
 const OPERATIONS = {
@@ -130,8 +134,35 @@ test.each(FAULT_MODES)(
       expect([
         device.contents['records-a'].revision,
         device.contents['records-b'].revision,
-      ]).toEqual(['1:1', '1:1']);
+      ]).toEqual(Array(2).fill(`${FORMAT_VERSION}:1`));
       break;
     }
   },
 );
+
+describe.each([
+  ['one date', storageV1],
+  ['many dates', datedStorageV1],
+  ['only records-a', { 'records-a': datedStorageV1['records-a'] }],
+  ['only records-b', { 'records-b': datedStorageV1['records-b'] }],
+])('the migration of format 1 with %s', (_name, contents) => {
+  test.each(FAULT_MODES)(
+    'loses nothing under %s at each storage call, nor does the next launch',
+    async (mode) => {
+      const expectedTables = readTables(contents);
+      let callIndex = 0;
+      for (; ; callIndex += 1) {
+        const device = createDevice(contents);
+        device.injectFault(mode, callIndex);
+        await tryOperation(() => device.openStore().verifyStorage());
+        device.clearFault();
+        expect(readTables(device.contents)).toBe(expectedTables);
+        device.openStore().verifyStorage();
+        for (const id of REPLICA_IDS)
+          expect(readTables({ [id]: device.contents[id] })).toBe(expectedTables);
+        if (!device.hasFaulted) break;
+      }
+      expect(callIndex).toBeGreaterThan(2 * domain.TABLE_NAMES.length);
+    },
+  );
+});

@@ -1,48 +1,214 @@
 // The domain API. It has no React, I/O or clock dependency and loads in plain Node.
-export * from './batches/lifecycle-commands';
-export * from './batches/planning';
-export * from './batches/pour-commands';
-export * from './batches/queries';
-export * from './batches/recalculation';
-export * from './batches/schema';
-export * from './batches/status';
-export * from './batches/write-off-commands';
-export * from './due-events';
-export * from './entitlement/commands';
-export * from './entitlement/free-tier';
-export * from './entitlement/schema';
-export * from './errors';
-export * from './expenses/commands';
-export * from './expenses/queries';
-export * from './expenses/schema';
-export * from './expenses/series';
-export * from './export/csv-files';
-export * from './integrity';
-export * from './inventory/material-commands';
-export * from './inventory/movement-commands';
-export * from './inventory/queries';
-export * from './inventory/replay';
-export * from './inventory/schema';
-export * from './profit/breakdown';
-export * from './profit/estimate';
-export * from './profit/stock-losses';
-export * from './profit/stock-value';
-export * from './recipes/commands';
-export * from './recipes/costing';
-export * from './recipes/needs';
-export * from './recipes/pricing';
-export * from './recipes/schema';
-export * from './reminders/commands';
-export * from './reminders/cure-reminders';
-export * from './reminders/notification-plan';
-export * from './reminders/schedule';
-export * from './reminders/schema';
-export * from './sales/commands';
-export * from './sales/queries';
-export * from './sales/schema';
-export * from './settings/commands';
-export * from './settings/schema';
-export * from './tables';
-export * from './undo';
-export { dateSchema } from './field-schemas';
-export { findRow, getRow } from './rows';
+export {
+  BATCH_STATUSES,
+  isProduced,
+  WRITE_OFF_REASONS,
+  type Batch,
+  type BatchStatus,
+  type ProducedBatch,
+  type WriteOff,
+} from './schemas/batch';
+export {
+  entitlementSchema,
+  installationSchema,
+  type Entitlement,
+  type StockChange,
+} from './schemas/device';
+export { DomainError, type DomainErrorCode, type DomainErrorParameters } from './schemas/errors';
+export { EXPENSE_CATEGORY_VALUES, type Expense, type ExpenseCategory } from './schemas/expense';
+export { dateSchema } from './schemas/fields';
+export {
+  CATEGORY_UNITS,
+  MATERIAL_CATEGORIES,
+  type Material,
+  type MaterialCategory,
+} from './schemas/material';
+export {
+  ADJUSTMENT_REASONS,
+  hasPrice,
+  type AdjustmentReason,
+  type OpeningStock,
+  type Purchase,
+  type StockCorrection,
+  type StockMovement,
+} from './schemas/movement';
+export { SALE_CHANNELS, type SaleChannel } from './schemas/outlet';
+export {
+  calculateBlendTotal,
+  listFormulaMaterialIds,
+  type Formula,
+  type Recipe,
+} from './schemas/recipe';
+export { REPEAT_VALUES, type Reminder, type Repeat } from './schemas/reminder';
+export { findRow, getRow } from './schemas/rows';
+export { type Sale } from './schemas/sale';
+export { CURRENCY_SYMBOL_PATTERN, settingsSchema, type Settings } from './schemas/settings';
+export {
+  BUSINESS_TABLE_NAMES,
+  createEmptyTables,
+  hasRecords,
+  listChangedTableNames,
+  RECORD_TABLE_NAMES,
+  ROW_SCHEMAS,
+  TABLE_NAMES,
+  type BusinessTables,
+  type DeviceTables,
+  type RecordTableName,
+  type RecordTables,
+  type RowTypes,
+  type TableChange,
+  type TableName,
+  type Tables,
+} from './schemas/tables';
+
+export { countSoldUnits, countWrittenOffUnits } from './ledger/batch-units';
+export { findIntegrityViolation, type IntegrityViolation } from './ledger/integrity';
+export { rebuildDerivedFields } from './ledger/rebuild';
+export { calculatePurchaseUnitCost, type ReplayEntry } from './ledger/replay';
+export { getStockHistory } from './ledger/stock-history';
+
+export {
+  calculateUnitsCost,
+  getBatchName,
+  getBatchSize,
+  getCureProgress,
+  getProducedBatch,
+  isPourOrPlan,
+} from './queries/batches';
+export {
+  calculateRecipeCosting,
+  calculateRecipeUnitCost,
+  findCostOmissions,
+  listBatchCostLines,
+  type CostLine,
+  type CostOmissions,
+} from './queries/costing';
+export {
+  findExpenseSeries,
+  findIndependentSeries,
+  getSeriesStatus,
+  listExpenseSeries,
+  type SeriesStatus,
+} from './queries/expense-series';
+export { calculateCategoryTotals, calculateExpenseTotal } from './queries/expenses';
+export { isFreeLimitReached, type FreeLimit } from './queries/free-tier';
+export {
+  listAbsorbingCounts,
+  listRepricedBatches,
+  type CostChange,
+} from './queries/ledger-changes';
+export {
+  calculateMaterialValue,
+  calculateShortage,
+  canBecomeOpeningStock,
+  getKnownUnitCost,
+  isLowStock,
+  isMaterialReferenced,
+  listRecipesUsingMaterial,
+} from './queries/materials';
+export { findNameConflict } from './queries/names';
+export { calculateMaterialNeeds, splitFillWeight } from './queries/needs';
+export { planNotifications, type NotificationRequest } from './queries/notification-plan';
+export { listOrderConflicts, type OrderConflict } from './queries/order-conflicts';
+export {
+  calculateMaxProducibleCount,
+  calculateReservedStock,
+  findProductionLimit,
+  previewPour,
+  type PourPreview,
+} from './queries/planning';
+export { calculateSuggestedPrice } from './queries/pricing';
+export {
+  listReminderStatuses,
+  selectPendingReminders,
+  type ReminderStatus,
+} from './queries/reminders';
+export { calculateRestockTotal, listRestockItems } from './queries/restock';
+export {
+  calculateRevenue,
+  countBatchUnits,
+  findPrefillPrice,
+  listSellableBatches,
+  type SellableBatch,
+} from './queries/sales';
+export {
+  calculateOrderTotal,
+  getSupplierOrder,
+  type SupplierOrderInput,
+} from './queries/supplier-orders';
+
+export {
+  cancelBatch,
+  markBatchCured,
+  saveBatchReview,
+  saveOpeningStockBatch,
+} from './commands/batches';
+export { type Command, type CommandContext } from './commands/command';
+export {
+  createCureReminderInput,
+  DEFAULT_REMINDER_TIME,
+  isPendingCureReminder,
+} from './commands/cure-reminders';
+export { applyDueEvents } from './commands/due-events';
+export {
+  generateDueExpenses,
+  saveExpenseSeries,
+  stopExpenseSeries,
+} from './commands/expense-series';
+export { removeExpense, saveExpense } from './commands/expenses';
+export { appendOrderReversal } from './commands/ledger-order';
+export {
+  DEFAULT_DENSITY,
+  removeMaterial,
+  saveMaterial,
+  setMaterialArchived,
+} from './commands/materials';
+export {
+  removeMovement,
+  saveAdjustment,
+  saveOpeningStock,
+  saveStockCount,
+} from './commands/movements';
+export { correctPour, planAndPourBatch, planBatch, pourBatch } from './commands/pours';
+export { removeRecipe, saveRecipe, setRecipeArchived } from './commands/recipes';
+export {
+  completeReminder,
+  endReminder,
+  removeReminder,
+  reopenReminder,
+  saveReminder,
+  snoozeReminder,
+  type SnoozeInterval,
+} from './commands/reminders';
+export { removeSale, saveSale } from './commands/sales';
+export { saveEntitlement, saveSettings, updateInstallation } from './commands/settings';
+export {
+  markOpeningStock,
+  removeSupplierOrder,
+  savePurchase,
+  saveSupplierOrder,
+} from './commands/supplier-orders';
+export { revertChange } from './commands/undo';
+export { removeWriteOff, saveWriteOff } from './commands/write-offs';
+
+export {
+  calculateBatchProfit,
+  calculateProfitByChannel,
+  calculateProfitByRecipe,
+  selectSales,
+  type SaleFilter,
+} from './reports/breakdown';
+export {
+  calculateMarginPercent,
+  calculateMonthlyProfit,
+  calculateProfit,
+  calculateProfitAfterLosses,
+  calculateSalesProfit,
+  listIncompleteCostBatches,
+  type ProfitEstimate,
+  type SalesProfit,
+} from './reports/estimate';
+export { calculateLossTotal, listStockLosses, type StockLoss } from './reports/stock-losses';
+export { calculateStockValue } from './reports/stock-value';
+
+export { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from './export/csv-files';

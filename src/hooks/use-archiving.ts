@@ -1,6 +1,6 @@
 import { useRuntime } from '@/context/runtime';
-import type { Command, DomainError } from '@/domain';
-import { describeRefusal } from '@/wording/error-messages';
+import { DomainError, type Command } from '@/domain';
+import { describeError } from '@/messages/error-messages';
 
 import { useCommand } from './use-command';
 
@@ -22,12 +22,12 @@ export function useArchiving(
       { message: archived ? 'Unarchived' : 'Archived', canUndo: true },
     );
 
-  /** The refusal handler for a blocked delete. */
+  /** The error handler for a blocked delete. */
   function offerArchive(error: DomainError): boolean {
     void overlays
       .showDialog({
         title: 'This can’t be deleted',
-        message: describeRefusal(error),
+        message: describeError(error),
         actions: archived ? [] : [{ value: 'archive', label: 'Archive instead' }],
       })
       .then((choice) => choice && toggleArchived());

@@ -1,12 +1,22 @@
 import { use } from 'react';
 
 import { useRuntime } from '@/context/runtime';
-import { DomainError, revertChange, type Command, type TableChange, type Tables } from '@/domain';
+import { TablesOverrideContext } from '@/context/tables-override';
+import {
+  DomainError,
+  listRepricedBatches,
+  revertChange,
+  type Command,
+  type TableChange,
+  type Tables,
+} from '@/domain';
 import { logFailure } from '@/lib/logging';
-import { describeRefusal, SAVE_FAILURE_MESSAGE } from '@/wording/error-messages';
+import { describeError, SAVE_FAILURE_MESSAGE } from '@/messages/error-messages';
+import { describeCostChanges } from '@/messages/ledger-messages';
+import { formatCount } from '@/messages/phrases';
+import { openPaywall } from '@/navigation/actions';
 
-import { openPaywall } from './navigation';
-import { TablesOverrideContext } from './use-tables';
+import { useFormatter } from './use-formatter';
 
 export interface CommandOptions {
   /** Shown in a toast on success. */
@@ -14,24 +24,43 @@ export interface CommandOptions {
   canUndo?: boolean;
   /** The caller navigates away on success, so its screen keeps showing the previous tables. */
   closesScreen?: boolean;
-  /** Returns true when it has displayed the refusal, which suppresses the error toast. */
-  onRefusal?(error: DomainError): boolean;
+  /** Returns true when it has displayed the error, which suppresses the error toast. */
+  onError?(error: DomainError): boolean;
 }
 
 /** Returns a function that executes a command and reports the result. It returns nothing on failure. */
 export function useCommand() {
   const { records, overlays } = useRuntime();
+  const formatter = useFormatter();
   const tablesOverride = use(TablesOverrideContext);
 
-  function reportFailure(error: unknown, { onRefusal }: CommandOptions): void {
+  function reportFailure(error: unknown, { onError }: CommandOptions): void {
     if (!(error instanceof DomainError)) logFailure('executeCommand', error);
     else if (error.code === 'recipe_limit' || error.code === 'reminder_limit')
       return openPaywall(error.code);
-    else if (onRefusal?.(error)) return;
-    overlays.showToast({ message: describeRefusal(error) ?? SAVE_FAILURE_MESSAGE, isError: true });
+    else if (onError?.(error)) return;
+    overlays.showToast({ message: describeError(error) ?? SAVE_FAILURE_MESSAGE, isError: true });
   }
 
-  return function runCommand<Input>(
+  /** A change that repriced batches always says so, and can always be undone. */
+  function reportSuccess(change: TableChange, { message, canUndo }: CommandOptions): void {
+    if (!message) return overlays.hideToast();
+    const undoAction = { label: 'Undo', onPress: () => runCommand(revertChange, change) };
+    const costChanges = listRepricedBatches(change);
+    if (costChanges.length === 0)
+      return overlays.showToast({ message, actions: canUndo ? [undoAction] : undefined });
+
+    async function showCostChanges() {
+      if (await overlays.showDialog(describeCostChanges(change.next, costChanges, formatter)))
+        undoAction.onPress();
+    }
+    overlays.showToast({
+      message: `${message}. The cost of ${formatCount(costChanges.length, 'batch', 'batches')} changed.`,
+      actions: [{ label: 'View', onPress: showCostChanges }, undoAction],
+    });
+  }
+
+  function runCommand<Input>(
     command: Command<Input>,
     input: NoInfer<Input>,
     options: CommandOptions = {},
@@ -40,20 +69,16 @@ export function useCommand() {
     override?.setTables(records.getTables());
     try {
       const change = records.executeCommand(command, input);
-      const { message, canUndo } = options;
-      if (message)
-        overlays.showToast({
-          message,
-          onUndo: canUndo ? () => runCommand(revertChange, change) : undefined,
-        });
-      else overlays.hideToast();
+      reportSuccess(change, options);
       return change;
     } catch (error) {
       override?.setTables(undefined);
       reportFailure(error, options);
       return undefined;
     }
-  };
+  }
+
+  return runCommand;
 }
 
 /** Returns the tables that `command` would produce; nothing without `input` or when it is refused. */
@@ -62,10 +87,5 @@ export function useCommandPreview<Input>(
   input: NoInfer<Input> | undefined,
 ): Tables | undefined {
   const { records } = useRuntime();
-  try {
-    return input === undefined ? undefined : records.previewCommand(command, input);
-  } catch (error) {
-    if (error instanceof DomainError) return undefined;
-    throw error;
-  }
+  return input === undefined ? undefined : records.tryCommand(command, input);
 }

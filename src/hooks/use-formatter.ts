@@ -2,7 +2,6 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/runtime';
 import type { Settings } from '@/domain';
-import { createNumberSchemas, type NumberSchemas } from '@/forms/number-schemas';
 import { memoizeByIdentity } from '@/lib/memoize';
 import { createNumberFormatter, type NumberFormatter } from '@/lib/number-format';
 import { deviceLocale } from '@/services/device-locale';
@@ -10,12 +9,7 @@ import { deviceLocale } from '@/services/device-locale';
 const getFormatter = memoizeByIdentity((settings: Settings) =>
   createNumberFormatter({ ...deviceLocale, ...settings }),
 );
-const getNumberSchemas = memoizeByIdentity(createNumberSchemas);
 
 export function useFormatter(): NumberFormatter {
   return getFormatter(useStore(useRuntime().records.state, (state) => state.tables.settings));
-}
-
-export function useNumberSchemas(): NumberSchemas {
-  return getNumberSchemas(useFormatter());
 }

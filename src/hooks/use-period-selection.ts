@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
 import { getMonthPeriod, getPresetPeriod, type Period, type PeriodPreset } from '@/lib/calendar';
+import { openPaywall } from '@/navigation/actions';
 
-import { openPaywall } from './navigation';
 import { useToday } from './use-current-time';
 
 export type PeriodChoice = PeriodPreset | 'custom';

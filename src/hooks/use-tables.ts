@@ -1,23 +1,9 @@
-import { createContext, use } from 'react';
+import { use } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/runtime';
+import { TablesOverrideContext } from '@/context/tables-override';
 import type { Tables } from '@/domain';
-
-/** Lets one screen keep reading earlier tables, so that it does not change while it closes. */
-export function createTablesOverride() {
-  let overridingTables: Tables | undefined;
-  return {
-    getTables: () => overridingTables,
-    setTables(tables: Tables | undefined) {
-      overridingTables = tables;
-    },
-  };
-}
-
-export const TablesOverrideContext = createContext<
-  ReturnType<typeof createTablesOverride> | undefined
->(undefined);
 
 export function useTables(): Tables {
   const override = use(TablesOverrideContext);

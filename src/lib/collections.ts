@@ -22,7 +22,11 @@ export function sortByKey<Item>(
   items: Iterable<Item>,
   getKey: (item: Item) => string | number,
 ): Item[] {
-  return Array.from(items, (item, index) => ({ item, index, key: getKey(item) }))
+  const source = Array.from(items);
+  const keys = source.map((item) => getKey(item));
+  if (keys.every((key, index) => (keys[index - 1] ?? key) <= key)) return source;
+  return source
+    .map((item, index) => ({ item, index, key: keys[index] ?? '' }))
     .sort((left, right) => {
       if (left.key === right.key) return left.index - right.index;
       return left.key < right.key ? -1 : 1;
@@ -39,13 +43,37 @@ export function upsertById<Item extends { id: string }>(
   return items.toSpliced(index < 0 ? items.length : index, 1, item);
 }
 
+export function countCommonPrefix<Item>(left: readonly Item[], right: readonly Item[]): number {
+  const maxLength = Math.min(left.length, right.length);
+  let length = left === right ? maxLength : 0;
+  while (length < maxLength && left[length] === right[length]) length += 1;
+  return length;
+}
+
+/** Returns the part of each array between their common prefix and suffix, which covers reordering. */
+export function sliceChangedRange<Item>(previous: readonly Item[], next: readonly Item[]) {
+  const startIndex = countCommonPrefix(previous, next);
+  let [previousEnd, nextEnd] = [previous.length, next.length];
+  while (
+    previousEnd > startIndex &&
+    nextEnd > startIndex &&
+    previous[previousEnd - 1] === next[nextEnd - 1]
+  ) {
+    previousEnd -= 1;
+    nextEnd -= 1;
+  }
+  return {
+    removed: previous.slice(startIndex, previousEnd),
+    added: next.slice(startIndex, nextEnd),
+  };
+}
+
 /**
  * Returns a superset of the items of `next` that are not in `previous`. Compares by identity at the
  * same index, and at the index that an insertion or removal implies.
  */
 export function selectChangedItems<Item>(previous: readonly Item[], next: readonly Item[]): Item[] {
-  const offset = previous.length - next.length;
-  return next.filter(
-    (item, index) => item !== previous[index] && item !== previous[index + offset],
-  );
+  const { removed, added } = sliceChangedRange(previous, next);
+  const offset = removed.length - added.length;
+  return added.filter((item, index) => item !== removed[index] && item !== removed[index + offset]);
 }

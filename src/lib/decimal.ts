@@ -22,6 +22,7 @@ export function convertPercentToRatio(percent: DecimalSource): Decimal {
 
 /** Rounds half away from zero. Never returns negative zero. */
 export function roundDecimal(value: DecimalSource, decimalCount: number): number {
+  if (typeof value === 'number' && Number.isInteger(value)) return value + 0;
   const denoised = toDecimal(value).round(SIGNIFICANT_DECIMALS, Big.roundHalfUp);
   return denoised.round(decimalCount, Big.roundHalfUp).toNumber() + 0;
 }

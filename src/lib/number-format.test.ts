@@ -29,8 +29,8 @@ test('formats unit costs with useful digits', () => {
   expect(createFormatter().formatUnitCost(1.3, 'g')).toBe('$0.013 / g');
   expect(createFormatter().formatBulkCost(1.3, 'g')).toBe('$13.00 / kg');
   expect(createFormatter().formatUnitCost(701 / 6, 'pcs')).toBe('$1.168 / pc');
-  expect(createFormatter({ weightDisplay: 'oz' }).formatUnitCost(1.3, 'g')).toBe('$0.3685 / oz');
-  expect(createFormatter({ weightDisplay: 'oz' }).formatBulkCost(3000 / 4535.92, 'g')).toBe(
+  expect(createFormatter({ weightDisplay: 'oz' }).formatUnitCost(1.3, 'oz')).toBe('$0.3685 / oz');
+  expect(createFormatter({ weightDisplay: 'oz' }).formatBulkCost(3000 / 4535.92, 'oz')).toBe(
     '$3.00 / lb',
   );
 });
@@ -40,5 +40,7 @@ test('converts between input, stock and display units', () => {
   expect(convertToStockUnit(16, 'fl oz')).toBe(473.18);
   expect(convertToStockUnit(1.005, 'kg')).toBe(1005);
   expect(createFormatter({ weightDisplay: 'oz' }).formatQuantity(220, 'g')).toBe('7.76\u00a0oz');
+  expect(createFormatter().formatInUnit(-0.01, 'oz')).toBe('0\u00a0oz');
+  expect(createFormatter().formatInUnit(4535.92, 'lb')).toBe('10\u00a0lb');
   expect(createFormatter().formatQuantity(-1600, 'g')).toBe('−1,600\u00a0g');
 });

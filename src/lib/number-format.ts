@@ -8,9 +8,8 @@ import {
 } from './decimal';
 import type { NumberSeparators } from './parse-decimal-input';
 import {
-  convertFromStockUnit,
   getDisplayUnit,
-  getMaxDecimals,
+  roundForDisplay,
   UNIT_FACTORS,
   type InputUnit,
   type StockUnit,
@@ -56,45 +55,45 @@ export function createNumberFormatter(options: FormatOptions) {
     );
   }
 
-  function formatConverted(quantity: number, unit: InputUnit, grouping?: string): string {
-    const value = convertFromStockUnit(quantity, unit);
-    const isAtLeastOneOunce = (unit === 'oz' || unit === 'fl oz') && value.abs().gte(1);
-    return formatMagnitude(value, 0, isAtLeastOneOunce ? 2 : getMaxDecimals(unit), grouping);
-  }
+  const formatNumber = (value: number) => (value < 0 ? '−' : '') + formatMagnitude(value, 0, 4);
 
-  function formatQuantity(quantity: number, stockUnit: StockUnit): string {
-    const unit = getDisplayUnit(stockUnit, weightDisplay);
-    const unitName = unit === 'pcs' && Math.abs(quantity) === 1 ? 'pc' : unit;
-    return (quantity < 0 ? '−' : '') + formatConverted(quantity, unit) + NO_BREAK_SPACE + unitName;
+  /** Formats a stock quantity in `unit`. */
+  function formatInUnit(quantity: number, unit: InputUnit): string {
+    const value = roundForDisplay(quantity, unit);
+    const unitName = unit === 'pcs' && Math.abs(value) === 1 ? 'pc' : unit;
+    return formatNumber(value) + NO_BREAK_SPACE + unitName;
   }
 
   /** Formats minor units per stock unit with four significant digits and at least 2 decimals. */
-  function formatUnitCost(unitCost: number, stockUnit: StockUnit): string {
-    const unit = getDisplayUnit(stockUnit, weightDisplay);
+  function formatUnitCost(unitCost: number, unit: InputUnit): string {
     const value = convertToMajorUnits(unitCost).times(UNIT_FACTORS[unit]);
     const maxDecimals = Math.min(Math.max(2, 3 - value.e), MAX_UNIT_COST_DECIMALS);
     return `${attachSymbol(formatMagnitude(value, 2, maxDecimals))} / ${unit === 'pcs' ? 'pc' : unit}`;
   }
 
-  /** Formats minor units per gram as a price per kg or lb; `undefined` for other stock units. */
-  function formatBulkCost(unitCost: number, stockUnit: StockUnit): string | undefined {
-    if (stockUnit !== 'g') return undefined;
-    const unit = weightDisplay === 'g' ? 'kg' : 'lb';
+  /** Formats minor units per gram as a price per kg or lb; `undefined` unless `displayUnit` is g or oz. */
+  function formatBulkCost(unitCost: number, displayUnit: InputUnit): string | undefined {
+    if (displayUnit !== 'g' && displayUnit !== 'oz') return undefined;
+    const unit = displayUnit === 'g' ? 'kg' : 'lb';
     return `${formatCurrency(roundAmount(toDecimal(unitCost).times(UNIT_FACTORS[unit])))} / ${unit}`;
   }
 
   return {
     options,
     formatCurrency,
-    formatQuantity,
+    formatInUnit,
+    /** Formats a stock quantity in the unit of the settings, as for weighing. */
+    formatQuantity: (quantity: number, stockUnit: StockUnit) =>
+      formatInUnit(quantity, getDisplayUnit(stockUnit, weightDisplay)),
     formatUnitCost,
     formatBulkCost,
-    formatNumber: (value: number) => (value < 0 ? '−' : '') + formatMagnitude(value, 0, 3),
+    formatNumber,
     // Editor text omits grouping separators, which would be ambiguous after a partial edit.
     formatNumberInput: (value: number, minDecimals = 0) =>
       formatMagnitude(value, minDecimals, 3, ''),
     formatAmountInput: (amount: MinorUnits | undefined) =>
       amount === undefined ? '' : formatMagnitude(convertToMajorUnits(amount), 2, 2, ''),
-    formatQuantityInput: (quantity: number, unit: InputUnit) => formatConverted(quantity, unit, ''),
+    formatQuantityInput: (quantity: number, unit: InputUnit) =>
+      formatMagnitude(roundForDisplay(quantity, unit), 0, 4, ''),
   };
 }

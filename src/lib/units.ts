@@ -1,12 +1,13 @@
-import { roundQuantity, toDecimal, type Decimal } from './decimal';
+import { roundDecimal, roundQuantity, toDecimal } from './decimal';
 
 export const STOCK_UNITS = ['g', 'ml', 'pcs'] as const;
+export const INPUT_UNIT_VALUES = [...STOCK_UNITS, 'kg', 'oz', 'lb', 'L', 'fl oz'] as const;
 export const WEIGHT_DISPLAYS = ['g', 'oz'] as const;
 
 export type Grams = number;
 export type StockUnit = (typeof STOCK_UNITS)[number];
 export type WeightDisplay = (typeof WEIGHT_DISPLAYS)[number];
-export type InputUnit = StockUnit | 'kg' | 'oz' | 'lb' | 'L' | 'fl oz';
+export type InputUnit = (typeof INPUT_UNIT_VALUES)[number];
 
 /** Stock units per input unit. The US customary factors are exact by definition. */
 export const UNIT_FACTORS: Record<InputUnit, number> = {
@@ -39,6 +40,14 @@ export function convertToStockUnit(value: number, unit: InputUnit): number {
   return roundQuantity(toDecimal(value).times(UNIT_FACTORS[unit]));
 }
 
-export function convertFromStockUnit(quantity: number, unit: InputUnit): Decimal {
-  return toDecimal(quantity).div(UNIT_FACTORS[unit]);
+/** Converts a stock quantity to the number that is displayed for it in `unit`. */
+export function roundForDisplay(quantity: number, unit: InputUnit): number {
+  const value = quantity / UNIT_FACTORS[unit];
+  const isAtLeastOneOunce = (unit === 'oz' || unit === 'fl oz') && Math.abs(value) >= 1;
+  return roundDecimal(value, isAtLeastOneOunce ? 2 : getMaxDecimals(unit));
+}
+
+/** Lists the input units that measure the same thing as `unit`. */
+export function listCompatibleUnits(unit: InputUnit): readonly InputUnit[] {
+  return Object.values(INPUT_UNITS).find((units) => units.includes(unit)) ?? [];
 }

@@ -11,6 +11,7 @@ function readDeviceLocale() {
     groupingSeparator: /^[\s'’]$/.test(grouping) ? grouping : defaultGrouping,
     isSymbolTrailing: decimalSeparator === ',',
     currencySymbol: locale.currencySymbol ?? undefined,
+    weightDisplay: locale.measurementSystem === 'us' ? ('oz' as const) : ('g' as const),
     timeTemplate:
       (getCalendars()[0].uses24hourClock ?? decimalSeparator === ',') ? 'HH:mm' : 'h:mm A',
   };

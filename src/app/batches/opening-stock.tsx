@@ -1,1 +1,1 @@
-export { OpeningStockEditor as default } from '@/components/batches/opening-stock-editor';
+export { ExistingCandlesEditor as default } from '@/components/batches/existing-candles-editor';

@@ -6,6 +6,7 @@ export default function NewMaterialRoute() {
   const { getText, getChoice } = useRouteParams();
   return (
     <MaterialEditor
+      isForPurchase={getText('source') === 'purchase'}
       prefill={{
         newId: getText('newId'),
         name: getText('name'),

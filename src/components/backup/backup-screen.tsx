@@ -4,7 +4,7 @@ import { useRestore } from './use-restore';
 
 export function BackupScreen() {
   const { shareBackup, isSharing } = useBackupSharing();
-  const { restoreFile, isRestoring, refusal } = useRestore();
+  const { restoreFile, isRestoring, errorMessage } = useRestore();
   return (
     <ScrollScreen title="Backup and restore">
       <Section title="Back up">
@@ -23,8 +23,8 @@ export function BackupScreen() {
       </Section>
       <Section title="Restore">
         <Card>
-          {refusal ? (
-            <Banner accent="danger" message={refusal} />
+          {errorMessage ? (
+            <Banner accent="danger" message={errorMessage} />
           ) : (
             <AppText>
               Restoring replaces everything in the app. You’ll see what the backup holds before

@@ -25,7 +25,7 @@ const EXPLANATIONS: Record<RecoveryReason, { title: string; message: string }> =
 export function RecoveryScreen({ reason }: { reason: RecoveryReason }) {
   const { records, overlays } = useRuntime();
   const { shareRawData } = useBackupSharing();
-  const { restoreFile, restoreSnapshot, refusal } = useRestore();
+  const { restoreFile, restoreSnapshot, errorMessage } = useRestore();
   const { runTask } = useAsyncTask();
 
   const confirmDiscard = (label: string, message: string, discardData: () => unknown) =>
@@ -43,7 +43,7 @@ export function RecoveryScreen({ reason }: { reason: RecoveryReason }) {
   return (
     <ScrollScreen title="Recover your records" placement="standalone">
       <EmptyView icon="medkit" {...EXPLANATIONS[reason]} />
-      {refusal !== undefined && <Banner accent="danger" message={refusal} />}
+      {errorMessage !== undefined && <Banner accent="danger" message={errorMessage} />}
       {records.hasSnapshot() && (
         <Button label="Restore the safety copy" onPress={restoreSnapshot} />
       )}

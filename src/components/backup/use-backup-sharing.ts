@@ -2,7 +2,7 @@ import { useRuntime } from '@/context/runtime';
 import { serializeBackup } from '@/db/backup-format';
 import { useAsyncTask } from '@/hooks/use-async-task';
 import { formatFileTimestamp } from '@/lib/calendar';
-import { FILE_FAILURE_MESSAGE } from '@/wording/error-messages';
+import { FILE_FAILURE_MESSAGE } from '@/messages/error-messages';
 
 export function useBackupSharing() {
   const { services, records } = useRuntime();

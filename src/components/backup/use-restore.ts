@@ -1,30 +1,46 @@
 import { useState } from 'react';
 
 import { useRuntime } from '@/context/runtime';
-import { BackupError, parseBackup, readBackupFile, type Backup } from '@/db/backup-format';
-import { RECORD_TABLE_NAMES } from '@/domain';
+import { parseBackup, readBackupFile, type Backup } from '@/db/backup-format';
+import { FormatError } from '@/db/format-error';
 import { useAsyncTask } from '@/hooks/use-async-task';
+import { useFormatter } from '@/hooks/use-formatter';
 import { toLocalDateTime } from '@/lib/calendar';
-import { describeRefusal } from '@/wording/error-messages';
-import { TABLE_LABELS } from '@/wording/labels';
-import { formatLocalDateTime } from '@/wording/phrases';
+import { describeError } from '@/messages/error-messages';
+import { TABLE_LABELS } from '@/messages/labels';
+import { describeStockChanges, STOCK_CHANGE_MESSAGE } from '@/messages/ledger-messages';
+import { formatLocalDateTime } from '@/messages/phrases';
+
+const COUNTED_TABLE_NAMES = [
+  'materials',
+  'movements',
+  'recipes',
+  'batches',
+  'sales',
+  'expenses',
+  'reminders',
+] as const;
 
 /** Validates a backup file or the snapshot, asks for confirmation, and replaces the records. */
 export function useRestore() {
   const { services, records, overlays } = useRuntime();
+  const formatter = useFormatter();
   const { isRunning, runTask } = useAsyncTask();
-  const [refusal, setRefusal] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function confirmRestore({ createdAt, tables }: Backup) {
+  async function confirmRestore({ createdAt, tables, stockChanges }: Backup) {
     const { tables: current, recoveryReason } = records.state.getState();
     const areCurrentCountsKnown = !recoveryReason || recoveryReason === 'snapshot_ahead';
     const choice = await overlays.showDialog({
       title: 'Replace your records?',
-      message: `This copy is from ${formatLocalDateTime(toLocalDateTime(new Date(createdAt)))}. It replaces everything in the app, and that can’t be undone.`,
-      details: RECORD_TABLE_NAMES.map((name) => ({
-        label: TABLE_LABELS[name],
-        value: `${areCurrentCountsKnown ? `${current[name].length} now → ` : ''}${tables[name].length}`,
-      })),
+      message: `This copy is from ${formatLocalDateTime(toLocalDateTime(new Date(createdAt)))}. It replaces everything in the app, and that can’t be undone.${stockChanges.length > 0 ? `\n\n${STOCK_CHANGE_MESSAGE}` : ''}`,
+      details: [
+        ...describeStockChanges(tables, stockChanges, formatter),
+        ...COUNTED_TABLE_NAMES.map((name) => ({
+          label: TABLE_LABELS[name],
+          value: `${areCurrentCountsKnown ? `${current[name].length} now → ` : ''}${tables[name].length}`,
+        })),
+      ],
       actions: [{ value: 'restore', label: 'Replace my records', variant: 'danger' }],
     });
     if (!choice) return;
@@ -34,18 +50,18 @@ export function useRestore() {
 
   const runRestore = (loadBackup: () => Promise<Backup | undefined>) =>
     runTask('Couldn’t read or store the backup, so nothing was changed. Try again.', async () => {
-      setRefusal(undefined);
+      setErrorMessage(undefined);
       try {
         const backup = await loadBackup();
         if (backup) await confirmRestore(backup);
       } catch (error) {
-        if (!(error instanceof BackupError)) throw error;
-        setRefusal(describeRefusal(error));
+        if (!(error instanceof FormatError)) throw error;
+        setErrorMessage(describeError(error));
       }
     });
 
   return {
-    refusal,
+    errorMessage,
     isRestoring: isRunning,
     restoreFile: () =>
       runRestore(() => services.files.pickFile().then((file) => file && readBackupFile(file))),

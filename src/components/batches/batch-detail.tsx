@@ -1,7 +1,7 @@
-import { getBatchName, isProduced, type Batch } from '@/domain';
+import { getBatchName, getBatchSize, isProduced, type Batch } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
-import { formatCount } from '@/wording/phrases';
+import { formatCount } from '@/messages/phrases';
 
 import { LinkedReminders } from '../reminders/linked-reminders';
 import { ActionBar, Button, FigureCard, MenuButton, ScrollScreen, TapGuard } from '../ui';
@@ -30,7 +30,7 @@ export function BatchDetail({ batch }: { batch: Batch }) {
       {batch.status === 'cancelled' && (
         <FigureCard
           label={formatDate(batch.pourDate)}
-          value={formatCount(batch.actualCount ?? batch.plannedCount, 'candle')}
+          value={formatCount(getBatchSize(batch), 'candle')}
           color="secondary"
           caption="This batch doesn’t count toward your stock or profit."
           badge={getStatusBadge(batch.status)}
@@ -38,7 +38,9 @@ export function BatchDetail({ batch }: { batch: Batch }) {
       )}
       {isProduced(batch) && <ProducedBatchSummary batch={batch} />}
       <LinkedReminders recordId={batch.id} />
-      {batch.actualCount !== undefined && <BatchReview batch={batch} />}
+      {batch.status !== 'planned' && batch.actualCount !== undefined && (
+        <BatchReview batch={batch} />
+      )}
     </ScrollScreen>
   );
 }

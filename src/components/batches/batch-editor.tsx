@@ -1,10 +1,17 @@
-import type { Batch } from '@/domain';
+import { Redirect } from 'expo-router';
 
-import { OpeningStockEditor } from './opening-stock-editor';
+import { isProduced, type Batch } from '@/domain';
+
+import { ExistingCandlesEditor } from './existing-candles-editor';
 import { PlanEditor } from './plan-editor';
 import { PourEditor } from './pour-editor';
 
 export function BatchEditor({ batch }: { batch: Batch }) {
-  if (batch.isOpeningStock) return <OpeningStockEditor batch={batch} />;
-  return batch.status === 'planned' ? <PlanEditor batch={batch} /> : <PourEditor batch={batch} />;
+  if (batch.status === 'planned') return <PlanEditor batch={batch} />;
+  if (!isProduced(batch)) return <Redirect href={`/batches/${batch.id}`} />;
+  return batch.isOpeningStock ? (
+    <ExistingCandlesEditor batch={batch} />
+  ) : (
+    <PourEditor batch={batch} />
+  );
 }

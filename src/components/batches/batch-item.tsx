@@ -1,12 +1,18 @@
 import { router } from 'expo-router';
 
 import type { AccentName } from '@/constants/theme';
-import { getBatchName, getCureProgress, type Batch, type BatchStatus } from '@/domain';
+import {
+  getBatchName,
+  getBatchSize,
+  getCureProgress,
+  type Batch,
+  type BatchStatus,
+} from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
-import { BATCH_STATUS_LABELS } from '@/wording/labels';
-import { formatCount, joinCaption } from '@/wording/phrases';
+import { BATCH_STATUS_LABELS } from '@/messages/labels';
+import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { ListItem, type BadgeProps, type GlyphName } from '../ui';
 
@@ -33,7 +39,7 @@ export function BatchItem({ batch }: { batch: Batch }) {
   const countText =
     batch.unitsRemaining > 0
       ? `${batch.unitsRemaining} left`
-      : formatCount(batch.actualCount ?? batch.plannedCount, 'candle');
+      : formatCount(getBatchSize(batch), 'candle');
   return (
     <ListItem
       {...STATUS_STYLES[batch.status]}

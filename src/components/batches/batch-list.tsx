@@ -5,7 +5,7 @@ import { BATCH_STATUSES, getBatchName, type BatchStatus } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
 import { groupByKey } from '@/lib/collections';
 import { filterByQuery } from '@/lib/text-search';
-import { BATCH_STATUS_LABELS } from '@/wording/labels';
+import { BATCH_STATUS_LABELS } from '@/messages/labels';
 
 import { AppText, FilterChips, ListScreen, NO_MATCHES, SearchBox, TouchTarget } from '../ui';
 import { BatchItem } from './batch-item';

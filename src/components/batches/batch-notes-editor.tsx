@@ -1,18 +1,16 @@
 import * as z from 'zod/mini';
 
 import { getBatchName, saveBatchReview, type Batch } from '@/domain';
-import { noteInputSchema } from '@/forms/text-schemas';
-import { useEditor } from '@/hooks/use-editor';
 import { useTables } from '@/hooks/use-tables';
 
-import { EditorScreen, TextInputField } from '../editors';
+import { EditorScreen, noteInputSchema, TextInputField, useEditor } from '../forms';
 import { Card } from '../ui';
 
 const createSchema = () => z.object({ resultNotes: noteInputSchema });
 
 export function BatchNotesEditor({ batch }: { batch: Batch }) {
   const tables = useTables();
-  const { form, control, runAndClose } = useEditor(createSchema, {
+  const { form, control, submitCommand } = useEditor(createSchema, {
     resultNotes: batch.resultNotes ?? '',
   });
   return (
@@ -20,7 +18,7 @@ export function BatchNotesEditor({ batch }: { batch: Batch }) {
       title="Batch notes"
       subtitle={getBatchName(tables, batch)}
       form={form}
-      onSave={(fields) => runAndClose(saveBatchReview, { ...batch, ...fields })}
+      onSave={(fields) => submitCommand(saveBatchReview, { ...batch, ...fields })}
     >
       <Card>
         <TextInputField

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { RANGES } from '@/constants/limits';
 import { saveBatchReview, type Batch } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
-import { formatCount } from '@/wording/phrases';
+import { formatCount } from '@/messages/phrases';
 
 import { AppText, Button, Card, Icon, Row, Section, TouchTarget } from '../ui';
 

@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 
-import { calculateUnitsCost, countSoldUnits, countWrittenOffUnits, type Batch } from '@/domain';
+import {
+  calculateUnitsCost,
+  countSoldUnits,
+  countWrittenOffUnits,
+  type ProducedBatch,
+} from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatDate } from '@/lib/calendar';
-import { WRITE_OFF_REASON_LABELS } from '@/wording/labels';
-import { formatCount, joinCaption } from '@/wording/phrases';
+import { WRITE_OFF_REASON_LABELS } from '@/messages/labels';
+import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { AppText, Card, Column, ItemGroup, ListItem, Row, Section } from '../ui';
 
-export function BatchUnitCounts({ batch }: { batch: Batch }) {
+export function BatchUnitCounts({ batch }: { batch: ProducedBatch }) {
   const counts = {
     Made: batch.actualCount,
     Sold: countSoldUnits(batch),
@@ -37,7 +42,7 @@ export function BatchUnitCounts({ batch }: { batch: Batch }) {
   );
 }
 
-export function BatchWriteOffs({ batch }: { batch: Batch }) {
+export function BatchWriteOffs({ batch }: { batch: ProducedBatch }) {
   const { formatCurrency } = useFormatter();
   if (batch.writeOffs.length === 0) return null;
   return (

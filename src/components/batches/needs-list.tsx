@@ -1,7 +1,7 @@
 import type { PourPreview } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { StockUnit } from '@/lib/units';
-import { joinCaption } from '@/wording/phrases';
+import type { InputUnit } from '@/lib/units';
+import { joinCaption } from '@/messages/phrases';
 
 import { CostOmissionsBanner } from '../recipes/cost-lines';
 import { Banner, ItemGroup, ListItem, Section } from '../ui';
@@ -16,13 +16,16 @@ export function NeedsList({
   preview: PourPreview;
   isLarge?: boolean;
 }) {
-  const { formatQuantity } = useFormatter();
+  const { formatQuantity, formatInUnit } = useFormatter();
 
-  function describeShortage(shortage: number, shortageWithPlans: number, unit: StockUnit) {
-    if (shortage > 0)
-      return { color: 'danger', text: `${formatQuantity(shortage, unit)} short` } as const;
-    const text = `${formatQuantity(shortageWithPlans, unit)} short with your other plans`;
-    return shortageWithPlans > 0 ? ({ color: 'warning', text } as const) : undefined;
+  function describeShortage(shortage: number, shortageWithPlans: number, unit: InputUnit) {
+    if (shortageWithPlans === 0) return undefined;
+    const text = joinCaption(
+      shortage > 0 && `${formatInUnit(shortage, unit)} short`,
+      shortageWithPlans > shortage &&
+        `${formatInUnit(shortageWithPlans, unit)} short with your other plans`,
+    );
+    return { color: shortage > 0 ? 'danger' : 'warning', text } as const;
   }
 
   return (
@@ -36,19 +39,19 @@ export function NeedsList({
       <ItemGroup>
         {preview.lines.map(
           ({
-            material: { id, name, unit, onHand },
+            material: { id, name, unit, displayUnit, onHand },
             quantity,
             weightG,
             shortage,
             shortageWithPlans,
           }) => {
-            const warning = describeShortage(shortage, shortageWithPlans, unit);
+            const warning = describeShortage(shortage, shortageWithPlans, displayUnit);
             return (
               <ListItem
                 key={id}
                 title={name}
                 titleVariant={isLarge ? 'heading' : 'strong'}
-                caption={joinCaption(`${formatQuantity(onHand, unit)} on hand`, warning?.text)}
+                caption={joinCaption(`${formatInUnit(onHand, displayUnit)} on hand`, warning?.text)}
                 captionColor={warning?.color}
                 value={
                   weightG === undefined

@@ -1,16 +1,30 @@
 import { router } from 'expo-router';
 import * as z from 'zod/mini';
 
-import { findRow, planAndPourBatch, planBatch, previewPour, type Batch } from '@/domain';
-import type { NumberSchemas } from '@/forms/number-schemas';
-import { createSelectionSchema, dateInputSchema } from '@/forms/text-schemas';
+import {
+  findRow,
+  isPourOrPlan,
+  planAndPourBatch,
+  planBatch,
+  previewPour,
+  type Batch,
+} from '@/domain';
+import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
 
-import { CountField, DateField, EditorScreen } from '../editors';
+import {
+  CountField,
+  createSelectionSchema,
+  DateField,
+  dateInputSchema,
+  EditorScreen,
+  useEditor,
+  type NumberSchemas,
+} from '../forms';
+import { AbsorbingCountNotice } from '../inventory/absorbing-count-notice';
 import { ProductionLimitRow } from '../recipes/production-limit-row';
 import { RecipePickerField } from '../recipes/recipe-picker-field';
 import { Button, Card, FieldRow, ItemGroup, ValueRow } from '../ui';
@@ -39,12 +53,15 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
   const { offerCureReminder } = useCureReminderOffer(id);
   const { defaultCureDays } = tables.settings;
   const source = batch ?? prefill;
-  const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
-    recipeId: source?.recipeId ?? '',
-    plannedCount: String(source?.plannedCount ?? ''),
-    cureDays: String(source?.cureDays ?? defaultCureDays),
-    pourDate: batch?.pourDate ?? today,
-  });
+  const { form, control, schema, values, submitCommand, submitStockCommand } = useEditor(
+    createSchema,
+    {
+      recipeId: source?.recipeId ?? '',
+      plannedCount: String(source?.plannedCount ?? ''),
+      cureDays: String(source?.cureDays ?? defaultCureDays),
+      pourDate: batch?.pourDate ?? today,
+    },
+  );
   const recipe = findRow(tables, 'recipes', values.recipeId);
   const count = schema.shape.plannedCount.safeParse(values.plannedCount).data;
   const preview =
@@ -52,20 +69,30 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
       ? previewPour(tables, { batchId: id, recipe, count, wasteG: 0 })
       : undefined;
 
-  function savePlan(
-    command: typeof planBatch,
-    { cureDays = defaultCureDays, ...fields }: z.output<typeof schema>,
-  ) {
-    return runAndClose(
-      command,
-      { id, cureDays, ...fields },
-      { navigate: batch ? undefined : () => router.replace(`/batches/${id}`) },
-    );
+  const createPlanInput = ({ cureDays = defaultCureDays, ...fields }: z.output<typeof schema>) => ({
+    id,
+    cureDays,
+    ...fields,
+  });
+  const parsed = schema.safeParse(values).data;
+  const pouredTables = useCommandPreview(
+    planAndPourBatch,
+    parsed && parsed.pourDate < today ? createPlanInput(parsed) : undefined,
+  );
+  const submitOptions = {
+    navigate: batch ? undefined : () => router.replace(`/batches/${id}`),
+    errorFields: { future_date: 'pourDate' },
+  } as const;
+
+  async function savePour(fields: z.output<typeof schema>) {
+    const options = { ...submitOptions, message: 'Pour saved' };
+    if (await submitStockCommand(planAndPourBatch, createPlanInput(fields), options))
+      void offerCureReminder();
   }
 
   function prefillCount(recipeId: string) {
     const lastBatch = tables.batches.findLast(
-      (candidate) => candidate.recipeId === recipeId && !candidate.isOpeningStock,
+      (candidate) => candidate.recipeId === recipeId && isPourOrPlan(candidate),
     );
     if (lastBatch && values.plannedCount === '')
       form.setValue('plannedCount', String(lastBatch.plannedCount));
@@ -76,19 +103,15 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
       title={batch ? 'Edit batch' : 'New batch'}
       form={form}
       saveLabel="Save and mark poured"
-      onSave={(fields) => {
-        if (fields.pourDate > today)
-          form.setError('pourDate', {
-            message: 'To mark it poured, choose today or an earlier date.',
-          });
-        else if (savePlan(planAndPourBatch, fields)) void offerCureReminder();
-      }}
+      onSave={savePour}
       secondaryButton={
         <Button
           label="Save"
           variant="tinted"
           isFlexible
-          onPress={form.handleSubmit((fields) => void savePlan(planBatch, fields))}
+          onPress={form.handleSubmit((fields) =>
+            submitCommand(planBatch, createPlanInput(fields), submitOptions),
+          )}
         />
       }
     >
@@ -111,6 +134,7 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
         </FieldRow>
         <DateField control={control} name="pourDate" label="Pour date" />
       </Card>
+      <AbsorbingCountNotice previewTables={pouredTables} />
       {preview && (
         <>
           <NeedsList title="Materials needed" preview={preview} />

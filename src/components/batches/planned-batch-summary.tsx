@@ -2,8 +2,8 @@ import { getRow, previewPour, type Batch } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
-import { formatCount, joinCaption } from '@/wording/phrases';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
+import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { FigureCard } from '../ui';
 import { getStatusBadge } from './batch-item';

@@ -5,21 +5,31 @@ import {
   correctPour,
   findCostOmissions,
   getBatchName,
+  getBatchSize,
+  getProducedBatch,
   getRow,
+  isProduced,
   pourBatch,
   previewPour,
   type Batch,
 } from '@/domain';
-import { createQuantityInput, type NumberSchemas } from '@/forms/number-schemas';
-import { dateInputSchema } from '@/forms/text-schemas';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 
-import { CountField, DateField, EditorScreen, QuantityField } from '../editors';
+import {
+  CountField,
+  createQuantityInput,
+  DateField,
+  dateInputSchema,
+  EditorScreen,
+  QuantityField,
+  useEditor,
+  type NumberSchemas,
+} from '../forms';
+import { AbsorbingCountNotice } from '../inventory/absorbing-count-notice';
 import { Banner, Card } from '../ui';
 import { NeedsList } from './needs-list';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
@@ -41,23 +51,27 @@ export function PourEditor({ batch }: { batch: Batch }) {
   const { offerCureReminder } = useCureReminderOffer(id);
   const isCorrection = batch.status !== 'planned';
   const command = isCorrection ? correctPour : pourBatch;
-  const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
-    actualCount: String(batch.actualCount ?? batch.plannedCount),
-    wasteG: createQuantityInput(formatter, 'g', batch.wasteG),
+  const { form, control, schema, values, submitStockCommand } = useEditor(createSchema, {
+    actualCount: String(getBatchSize(batch)),
+    wasteG: createQuantityInput(formatter, 'g', isProduced(batch) ? batch.wasteG : undefined),
     pourDate: !isCorrection && batch.pourDate > today ? today : batch.pourDate,
   });
   const pour = schema.safeParse(values).data;
   const previewTables = useCommandPreview(command, pour && { id, ...pour });
-  const poured = previewTables && getRow(previewTables, 'batches', id);
+  const poured = previewTables && getProducedBatch(previewTables, id);
 
-  function savePour(fields: z.output<typeof schema>) {
-    const change = runAndClose(
+  async function savePour(fields: z.output<typeof schema>) {
+    const change = await submitStockCommand(
       command,
       { id, ...fields },
       {
         navigate: () => router.dismissTo(`/batches/${id}`),
-        message: isCorrection ? 'Pour corrected' : undefined,
-        getErrorField: ({ code }) => code === 'count_below_used' && 'actualCount',
+        message: isCorrection ? 'Pour corrected' : 'Pour saved',
+        errorFields: {
+          count_below_used: 'actualCount',
+          future_date: 'pourDate',
+          pour_after_use: 'pourDate',
+        },
       },
     );
     if (change && !isCorrection) void offerCureReminder();
@@ -73,7 +87,7 @@ export function PourEditor({ batch }: { batch: Batch }) {
         label: findCostOmissions(poured?.recipeSnapshot)
           ? INCOMPLETE_COST_LABEL
           : 'Cost per candle',
-        value: poured && formatter.formatCurrency(poured.unitCost ?? 0),
+        value: poured && formatter.formatCurrency(poured.unitCost),
       }}
       onSave={savePour}
     >
@@ -87,10 +101,11 @@ export function PourEditor({ batch }: { batch: Batch }) {
         />
         <DateField control={control} name="pourDate" label="Pour date" />
       </Card>
+      <AbsorbingCountNotice previewTables={previewTables} />
       {isCorrection && (
         <Banner
           accent="primary"
-          message="Stock and cost are worked out again with the recipe and prices saved with this batch."
+          message="Stock and cost are worked out again with the recipe saved with this batch, at the prices of its date."
         />
       )}
       {!isCorrection && pour && poured && (

@@ -1,5 +1,5 @@
 import type { Batch } from '@/domain';
-import { BATCH_STATUS_LABELS } from '@/wording/labels';
+import { BATCH_STATUS_LABELS } from '@/messages/labels';
 
 import { AppText, Column, RatioBar, Row } from '../ui';
 

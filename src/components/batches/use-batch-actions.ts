@@ -4,14 +4,15 @@ import { useRuntime } from '@/context/runtime';
 import {
   cancelBatch,
   countSoldUnits,
+  isProduced,
   markBatchCured,
   type Batch,
   type BatchStatus,
 } from '@/domain';
-import { openLimitedEditor } from '@/hooks/navigation';
 import { useCommand } from '@/hooks/use-command';
 import { useTables } from '@/hooks/use-tables';
-import { formatCount } from '@/wording/phrases';
+import { formatCount } from '@/messages/phrases';
+import { openLimitedEditor } from '@/navigation/actions';
 
 import type { MenuAction } from '../ui';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
@@ -22,6 +23,7 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
   const tables = useTables();
   const runCommand = useCommand();
   const { id, status } = batch;
+  const hasUsedMaterials = isProduced(batch) && batch.recipeSnapshot !== undefined;
   const { findOfferedReminder, offerCureReminder } = useCureReminderOffer(id);
 
   async function confirmSoldOut() {
@@ -38,7 +40,6 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
   }
 
   async function confirmCancel() {
-    const hasUsedMaterials = batch.recipeSnapshot !== undefined;
     const cancelAction = { value: 'cancel', label: 'Cancel batch', variant: 'danger' } as const;
     const choice = await overlays.showDialog({
       title: 'Cancel this batch?',
@@ -57,7 +58,7 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
   }
 
   const edit = {
-    label: batch.recipeSnapshot ? 'Correct pour' : 'Edit batch',
+    label: hasUsedMaterials ? 'Correct pour' : 'Edit batch',
     onPress: () => router.push(`/batches/${id}/edit`),
   };
   const sell = { label: 'Record sale', onPress: () => router.push(`/sales/new?batchId=${id}`) };

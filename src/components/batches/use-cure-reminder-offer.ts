@@ -2,7 +2,7 @@ import { useRuntime } from '@/context/runtime';
 import { createCureReminderInput, getRow, isPendingCureReminder, saveReminder } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
 import { useNow } from '@/hooks/use-current-time';
-import { formatLocalDateTime } from '@/wording/phrases';
+import { formatLocalDateTime } from '@/messages/phrases';
 
 export function useCureReminderOffer(batchId: string) {
   const { overlays, records, generateId } = useRuntime();

@@ -6,19 +6,25 @@ import {
   removeWriteOff,
   saveWriteOff,
   WRITE_OFF_REASONS,
-  type Batch,
+  type ProducedBatch,
   type WriteOff,
 } from '@/domain';
-import type { NumberSchemas } from '@/forms/number-schemas';
-import { dateInputSchema } from '@/forms/text-schemas';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
-import { listOptions, WRITE_OFF_REASON_LABELS } from '@/wording/labels';
+import { listOptions, WRITE_OFF_REASON_LABELS } from '@/messages/labels';
 
-import { ChoiceField, CountField, DateField, DeleteAction, EditorScreen } from '../editors';
+import {
+  ChoiceField,
+  CountField,
+  DateField,
+  dateInputSchema,
+  DeleteAction,
+  EditorScreen,
+  useEditor,
+  type NumberSchemas,
+} from '../forms';
 import { Card } from '../ui';
 
 function createSchema(numbers: NumberSchemas) {
@@ -30,7 +36,7 @@ function createSchema(numbers: NumberSchemas) {
 }
 
 interface WriteOffEditorProps {
-  batch: Batch;
+  batch: ProducedBatch;
   writeOff?: WriteOff;
   /** Prefills every remaining unit, with this reason. */
   remainderReason?: WriteOff['reason'];
@@ -41,7 +47,7 @@ export function WriteOffEditor({ batch, writeOff, remainderReason }: WriteOffEdi
   const { formatCurrency } = useFormatter();
   const today = useToday();
   const ids = { id: useRecordId(writeOff?.id), batchId: batch.id };
-  const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
+  const { form, control, schema, values, submitCommand } = useEditor(createSchema, {
     quantity: String(writeOff?.quantity ?? (remainderReason ? batch.unitsRemaining : 1)),
     reason: writeOff?.reason ?? remainderReason ?? 'tester',
     date: writeOff?.date ?? today,
@@ -58,12 +64,16 @@ export function WriteOffEditor({ batch, writeOff, remainderReason }: WriteOffEdi
         value: parsed && formatCurrency(calculateUnitsCost(batch, parsed.quantity)),
       }}
       onSave={(fields) =>
-        runAndClose(
+        submitCommand(
           saveWriteOff,
           { ...ids, ...fields },
           {
             message: 'Write-off saved',
-            getErrorField: ({ code }) => code === 'insufficient_units' && 'quantity',
+            errorFields: {
+              insufficient_units: 'quantity',
+              future_date: 'date',
+              date_before_pour: 'date',
+            },
           },
         )
       }
@@ -72,7 +82,7 @@ export function WriteOffEditor({ batch, writeOff, remainderReason }: WriteOffEdi
           <DeleteAction
             label="Delete write-off"
             onPress={() =>
-              runAndClose(removeWriteOff, ids, { message: 'Write-off deleted', canUndo: true })
+              submitCommand(removeWriteOff, ids, { message: 'Write-off deleted', canUndo: true })
             }
           />
         )

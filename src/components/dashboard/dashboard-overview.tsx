@@ -14,6 +14,7 @@ import { AttentionLists } from './attention-lists';
 import { NextStep } from './next-step';
 import { ProfitChart } from './profit-chart';
 import { ShortcutRow } from './shortcut-row';
+import { StockChangeNotice } from './stock-change-notice';
 import { SummaryCard } from './summary-card';
 
 /** Memoized, because the navigator renders a route again whenever its focus changes. */
@@ -37,6 +38,7 @@ export const DashboardOverview = memo(function DashboardOverview() {
         </AppText>
       }
     >
+      <StockChangeNotice />
       <PeriodControl selection={selection} />
       <SummaryCard
         estimate={estimate}

@@ -5,7 +5,7 @@ import { RADII, SPACING, SUMMARY_GRADIENT } from '@/constants/theme';
 import { calculateMarginPercent, type ProfitEstimate } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Period } from '@/lib/calendar';
-import { formatMargin, joinCaption } from '@/wording/phrases';
+import { formatMargin, joinCaption } from '@/messages/phrases';
 
 import { listProfitParts } from '../profit/profit-parts';
 import { AppText, FigureText, Icon, Row, TouchTarget } from '../ui';

@@ -5,7 +5,7 @@ import {
   type ExpenseCategory,
 } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
-import { EXPENSE_CATEGORY_LABELS } from '@/wording/labels';
+import { EXPENSE_CATEGORY_LABELS } from '@/messages/labels';
 
 import { ItemGroup, ValueRow } from '../ui';
 

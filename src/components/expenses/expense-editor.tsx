@@ -1,20 +1,13 @@
 import { router } from 'expo-router';
 
-import {
-  findIndependentSeries,
-  findSeriesSuccessor,
-  removeExpense,
-  saveExpense,
-  type Expense,
-} from '@/domain';
+import { findIndependentSeries, findRow, removeExpense, saveExpense, type Expense } from '@/domain';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
-import { EXPENSE_CATEGORY_LABELS, listOptions, REPEAT_LABELS } from '@/wording/labels';
-import { formatCount } from '@/wording/phrases';
+import { EXPENSE_CATEGORY_LABELS, listOptions, REPEAT_LABELS } from '@/messages/labels';
+import { formatCount } from '@/messages/phrases';
 
 import {
   AmountField,
@@ -23,7 +16,8 @@ import {
   DeleteAction,
   EditorScreen,
   TextInputField,
-} from '../editors';
+  useEditor,
+} from '../forms';
 import { Banner, Button, Card, ItemGroup, Section } from '../ui';
 import { createExpenseSchema } from './expense-form';
 import { ExpenseSeriesItem } from './expense-series-item';
@@ -41,7 +35,7 @@ export function ExpenseEditor({
   const today = useToday();
   const id = useRecordId(expense?.id);
   const series = findIndependentSeries(tables, expense);
-  const { form, control, schema, values, runAndClose } = useEditor(createExpenseSchema, {
+  const { form, control, schema, values, submitCommand } = useEditor(createExpenseSchema, {
     amount: formatAmountInput(source?.amount),
     category:
       source?.category ??
@@ -49,21 +43,20 @@ export function ExpenseEditor({
       'other',
     date: expense?.date ?? today,
     note: source?.note ?? '',
-    repeat: (!series && expense?.recurrence?.frequency) || 'none',
+    repeat: (!series && findRow(tables, 'expenseSeries', expense?.seriesId)?.frequency) || 'none',
   });
   const parsed = values.repeat === 'none' ? undefined : schema.safeParse(values).data;
   const previewTables = useCommandPreview(saveExpense, parsed && { id, ...parsed });
   const generatedCount =
     previewTables?.expenses.slice(tables.expenses.length).filter((added) => added.id !== id)
       .length ?? 0;
-  const endsSeries = expense?.recurrence !== undefined && !findSeriesSuccessor(tables, expense);
 
   return (
     <EditorScreen
       title={expense ? 'Edit expense' : 'Add expense'}
       form={form}
       onSave={(fields) =>
-        runAndClose(
+        submitCommand(
           saveExpense,
           { id, ...fields },
           { message: 'Expense saved', canUndo: generatedCount > 0 },
@@ -74,11 +67,11 @@ export function ExpenseEditor({
           <DeleteAction
             label="Delete expense"
             onPress={() =>
-              runAndClose(
+              submitCommand(
                 removeExpense,
                 { id },
                 {
-                  message: endsSeries ? 'Expense and its repeat deleted' : 'Expense deleted',
+                  message: 'Expense deleted',
                   canUndo: true,
                 },
               )

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import { EXPENSE_CATEGORY_VALUES, REPEAT_VALUES } from '@/domain';
-import type { NumberSchemas } from '@/forms/number-schemas';
-import { dateInputSchema, noteInputSchema } from '@/forms/text-schemas';
 import { FREQUENCIES } from '@/lib/recurrence';
+
+import { dateInputSchema, noteInputSchema, type NumberSchemas } from '../forms';
 
 function createDetailFields(numbers: NumberSchemas) {
   return {

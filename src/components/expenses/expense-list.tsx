@@ -6,8 +6,8 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { ALL_TIME, filterByPeriod, formatDate, type Period } from '@/lib/calendar';
 import { filterByQuery } from '@/lib/text-search';
-import { EXPENSE_CATEGORY_LABELS, listOptions } from '@/wording/labels';
-import { formatCount, formatPeriod, joinCaption, truncateNote } from '@/wording/phrases';
+import { EXPENSE_CATEGORY_LABELS, listOptions } from '@/messages/labels';
+import { formatCount, formatPeriod, joinCaption, truncateNote } from '@/messages/phrases';
 
 import {
   Banner,

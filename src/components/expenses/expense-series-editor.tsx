@@ -1,36 +1,44 @@
-import { saveExpenseSeries, stopExpenseSeries, type ExpenseSeries } from '@/domain';
-import { useEditor } from '@/hooks/use-editor';
+import { saveExpenseSeries, stopExpenseSeries, type SeriesStatus } from '@/domain';
+import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
-import { EXPENSE_CATEGORY_LABELS, FREQUENCY_LABELS, listOptions } from '@/wording/labels';
+import { EXPENSE_CATEGORY_LABELS, FREQUENCY_LABELS, listOptions } from '@/messages/labels';
 
-import { AmountField, ChoiceField, DateField, EditorScreen, TextInputField } from '../editors';
+import {
+  AmountField,
+  ChoiceField,
+  DateField,
+  EditorScreen,
+  TextInputField,
+  useEditor,
+} from '../forms';
 import { Banner, Button, Card } from '../ui';
 import { createSeriesSchema } from './expense-form';
 
 export function ExpenseSeriesEditor({
-  series: { seriesId, recurrence, nextDate },
+  series: { seriesId, series: recurrence, nextDate },
 }: {
-  series: ExpenseSeries;
+  series: SeriesStatus;
 }) {
+  const today = useToday();
   const { formatAmountInput } = useFormatter();
-  const { form, control, runAndClose } = useEditor(createSeriesSchema, {
+  const { form, control, submitCommand } = useEditor(createSeriesSchema, {
     amount: formatAmountInput(recurrence.amount),
     category: recurrence.category,
     note: recurrence.note ?? '',
-    frequency: recurrence.frequency,
-    nextDate,
+    frequency: recurrence.frequency ?? 'monthly',
+    nextDate: nextDate ?? today,
   });
   return (
     <EditorScreen
       title="Repeating expense"
       form={form}
       onSave={(fields) =>
-        runAndClose(
+        submitCommand(
           saveExpenseSeries,
           { seriesId, ...fields },
           {
             message: 'Repeat saved',
-            getErrorField: ({ code }) => code === 'date_already_generated' && 'nextDate',
+            errorFields: { date_already_generated: 'nextDate' },
           },
         )
       }
@@ -39,7 +47,7 @@ export function ExpenseSeriesEditor({
           label="Stop repeating"
           variant="danger"
           onPress={() =>
-            runAndClose(
+            submitCommand(
               stopExpenseSeries,
               { seriesId },
               { message: 'Repeat stopped', canUndo: true },

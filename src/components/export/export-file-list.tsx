@@ -3,10 +3,10 @@ import { useRuntime } from '@/context/runtime';
 import type { CsvFile } from '@/domain';
 import { useAsyncTask } from '@/hooks/use-async-task';
 import type { Period } from '@/lib/calendar';
+import { FILE_FAILURE_MESSAGE } from '@/messages/error-messages';
+import { TABLE_LABELS } from '@/messages/labels';
+import { formatCount, formatPeriod } from '@/messages/phrases';
 import type { TextFile } from '@/services/types';
-import { FILE_FAILURE_MESSAGE } from '@/wording/error-messages';
-import { TABLE_LABELS } from '@/wording/labels';
-import { formatCount, formatPeriod } from '@/wording/phrases';
 
 import {
   ActionBar,

@@ -5,9 +5,9 @@ import { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from '@/do
 import { useAsyncTask } from '@/hooks/use-async-task';
 import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { formatFileTimestamp } from '@/lib/calendar';
+import { FILE_FAILURE_MESSAGE } from '@/messages/error-messages';
+import { TABLE_LABELS } from '@/messages/labels';
 import type { TextFile } from '@/services/types';
-import { FILE_FAILURE_MESSAGE } from '@/wording/error-messages';
-import { TABLE_LABELS } from '@/wording/labels';
 
 import { PeriodControl } from '../profit/period-control';
 import { ActionBar, AppText, Button, CheckboxItem, ItemGroup, ScrollScreen, Section } from '../ui';

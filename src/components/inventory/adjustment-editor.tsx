@@ -6,24 +6,31 @@ import {
   removeMovement,
   saveAdjustment,
   saveStockCount,
+  type Command,
   type Material,
-  type StockMovement,
-  type Tables,
+  type StockCorrection,
 } from '@/domain';
-import { createQuantityInput, type NumberSchemas } from '@/forms/number-schemas';
-import { dateInputSchema } from '@/forms/text-schemas';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
-import { ADJUSTMENT_REASON_LABELS, listOptions } from '@/wording/labels';
+import { ADJUSTMENT_REASON_LABELS, listOptions } from '@/messages/labels';
 
-import { useRecalculationOffer } from '../batches/use-recalculation-offer';
-import { ChoiceField, DateField, DeleteAction, EditorScreen, QuantityField } from '../editors';
+import {
+  ChoiceField,
+  DateField,
+  dateInputSchema,
+  DeleteAction,
+  EditorScreen,
+  QuantityField,
+  useEditor,
+  type NumberSchemas,
+} from '../forms';
 import { Card } from '../ui';
+import { AbsorbingCountNotice } from './absorbing-count-notice';
+import { useMaterialUnit } from './use-material-unit';
 
-const MODE_OPTIONS = listOptions({ remove: 'Remove', add: 'Add', count: 'Set counted amount' });
+const MODE_OPTIONS = listOptions({ count: 'Set counted amount', remove: 'Remove', add: 'Add' });
 
 function createSchema(numbers: NumberSchemas) {
   return z
@@ -50,20 +57,28 @@ type AdjustmentValues = z.output<ReturnType<typeof createSchema>> & {
   materialId: string;
 };
 
-function saveAdjustmentValues(
-  tables: Tables,
-  { mode, quantity, ...fields }: AdjustmentValues,
-): Tables {
-  if (mode === 'count') return saveStockCount(tables, { ...fields, countedQuantity: quantity });
-  return saveAdjustment(tables, {
-    ...fields,
-    quantity: mode === 'add' ? quantity : -Math.abs(quantity),
-  });
-}
+const saveAdjustmentValues: Command<AdjustmentValues> = (
+  tables,
+  { mode, quantity, ...fields },
+  context,
+) =>
+  mode === 'count'
+    ? saveStockCount(tables, { ...fields, countedQuantity: quantity }, context)
+    : saveAdjustment(
+        tables,
+        { ...fields, quantity: mode === 'add' ? quantity : -Math.abs(quantity) },
+        context,
+      );
 
-function getInitialMode(adjustment: StockMovement | undefined): AdjustmentValues['mode'] {
-  if (adjustment?.countedQuantity !== undefined) return 'count';
-  return adjustment && adjustment.quantity > 0 ? 'add' : 'remove';
+function getInitialValues(adjustment: StockCorrection | undefined) {
+  if (adjustment?.type !== 'adjustment')
+    return {
+      mode: 'count',
+      quantity: adjustment?.countedQuantity,
+      reason: 'count_correction',
+    } as const;
+  const { quantity, reason } = adjustment;
+  return { mode: quantity > 0 ? 'add' : 'remove', quantity: Math.abs(quantity), reason } as const;
 }
 
 export function AdjustmentEditor({
@@ -71,22 +86,21 @@ export function AdjustmentEditor({
   adjustment,
 }: {
   material: Material;
-  adjustment?: StockMovement;
+  adjustment?: StockCorrection;
 }) {
   const formatter = useFormatter();
-  const { offerAfterChange } = useRecalculationOffer();
+  const { createInput } = useMaterialUnit('stock');
+  const initialValues = getInitialValues(adjustment);
   const today = useToday();
   const ids = { id: useRecordId(adjustment?.id), materialId: material.id };
-  const { form, control, schema, values, runAndClose } = useEditor(createSchema, {
-    mode: getInitialMode(adjustment),
-    quantity: createQuantityInput(
-      formatter,
-      material.unit,
-      adjustment && (adjustment.countedQuantity ?? Math.abs(adjustment.quantity)),
-    ),
-    reason: adjustment?.reason ?? 'count_correction',
-    date: adjustment?.date ?? today,
-  });
+  const { form, control, schema, values, submitCommand, submitStockCommand } = useEditor(
+    createSchema,
+    {
+      ...initialValues,
+      quantity: createInput(material.id, initialValues.quantity),
+      date: adjustment?.date ?? today,
+    },
+  );
   const parsed = schema.safeParse(values).data;
   const previewTables = useCommandPreview(saveAdjustmentValues, parsed && { ...parsed, ...ids });
 
@@ -99,14 +113,19 @@ export function AdjustmentEditor({
         label: 'On hand after',
         value:
           previewTables &&
-          formatter.formatQuantity(
+          formatter.formatInUnit(
             getRow(previewTables, 'materials', material.id).onHand,
-            material.unit,
+            material.displayUnit,
           ),
       }}
       onSave={(input) =>
-        offerAfterChange(
-          runAndClose(saveAdjustmentValues, { ...input, ...ids }, { message: 'Stock adjusted' }),
+        submitStockCommand(
+          saveAdjustmentValues,
+          { ...input, ...ids },
+          {
+            message: 'Stock adjusted',
+            errorFields: { future_date: 'date', fractional_vessel: 'quantity' },
+          },
         )
       }
       headerActions={
@@ -114,12 +133,10 @@ export function AdjustmentEditor({
           <DeleteAction
             label="Delete adjustment"
             onPress={() =>
-              offerAfterChange(
-                runAndClose(removeMovement, adjustment, {
-                  message: 'Adjustment deleted',
-                  canUndo: true,
-                }),
-              )
+              submitCommand(removeMovement, adjustment, {
+                message: 'Adjustment deleted',
+                canUndo: true,
+              })
             }
           />
         )
@@ -131,7 +148,7 @@ export function AdjustmentEditor({
           control={control}
           name="quantity"
           label="Quantity"
-          hint={`${formatter.formatQuantity(material.onHand, material.unit)} on hand now.`}
+          hint={`${formatter.formatInUnit(material.onHand, material.displayUnit)} on hand now.`}
           autoFocus={!adjustment}
           onChangeText={(text) => {
             if (/^\s*[-−–]/.test(text)) form.setValue('mode', 'remove');
@@ -148,6 +165,7 @@ export function AdjustmentEditor({
         )}
         <DateField control={control} name="date" label="Date" />
       </Card>
+      <AbsorbingCountNotice previewTables={previewTables} />
     </EditorScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { listRestockItems } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
 import { filterByQuery, sortByName } from '@/lib/text-search';
-import { MATERIAL_CATEGORY_LABELS } from '@/wording/labels';
+import { MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
 
 import {
   Button,

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 
 import { getStockHistory, removeMaterial, setMaterialArchived, type Material } from '@/domain';
-import { navigateBack, openLimitedEditor } from '@/hooks/navigation';
 import { useArchiving } from '@/hooks/use-archiving';
 import { useCommand } from '@/hooks/use-command';
 import { useTables } from '@/hooks/use-tables';
-import { MATERIAL_CATEGORY_LABELS } from '@/wording/labels';
+import { MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
+import { navigateBack, openLimitedEditor } from '@/navigation/actions';
 
 import { ActionBar, Button, IconAction, ListScreen, MenuButton } from '../ui';
 import { MaterialSummary } from './material-summary';
@@ -27,7 +27,7 @@ export function MaterialDetail({ material }: { material: Material }) {
       runCommand(
         removeMaterial,
         { id },
-        { message: 'Material deleted', canUndo: true, closesScreen: true, onRefusal: offerArchive },
+        { message: 'Material deleted', canUndo: true, closesScreen: true, onError: offerArchive },
       )
     )
       navigateBack();

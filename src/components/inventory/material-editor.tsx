@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import * as z from 'zod/mini';
 
 import {
@@ -9,27 +10,33 @@ import {
   type Material,
   type MaterialCategory,
 } from '@/domain';
-import { changeStockUnit, createQuantityInput, type NumberSchemas } from '@/forms/number-schemas';
-import { nameInputSchema, noteInputSchema } from '@/forms/text-schemas';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
 import { STOCK_UNITS, type StockUnit } from '@/lib/units';
-import { listOptions, MATERIAL_CATEGORY_LABELS } from '@/wording/labels';
+import { listOptions, MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
 
 import {
+  adaptQuantityInput,
   AmountField,
   ChoiceField,
+  createQuantityInput,
   EditorScreen,
+  NameField,
+  nameInputSchema,
+  noteInputSchema,
   NumberField,
   QuantityField,
   TextInputField,
-} from '../editors';
-import { Card, Section } from '../ui';
+  useEditor,
+  type NumberSchemas,
+} from '../forms';
+import { Card, Disclosure, Section } from '../ui';
 
 const UNIT_OPTIONS = listOptions<StockUnit>({ g: 'Weight', ml: 'Volume', pcs: 'Pieces' });
+
+const QUANTITY_FIELD_NAMES = ['openingQuantity', 'reorderLevel', 'packSize'] as const;
 
 function createSchema(numbers: NumberSchemas) {
   return z
@@ -41,6 +48,7 @@ function createSchema(numbers: NumberSchemas) {
       openingQuantity: numbers.quantityOrZero,
       openingCost: numbers.optionalAmount,
       reorderLevel: numbers.quantityOrZero,
+      packSize: numbers.quantityOrZero,
       supplierNote: noteInputSchema,
     })
     .check(
@@ -57,10 +65,11 @@ function createSchema(numbers: NumberSchemas) {
 
 interface MaterialEditorProps {
   material?: Material;
+  isForPurchase?: boolean;
   prefill?: { newId?: string; name?: string; category?: MaterialCategory };
 }
 
-export function MaterialEditor({ material, prefill }: MaterialEditorProps) {
+export function MaterialEditor({ material, isForPurchase, prefill }: MaterialEditorProps) {
   const tables = useTables();
   const formatter = useFormatter();
   const today = useToday();
@@ -68,24 +77,46 @@ export function MaterialEditor({ material, prefill }: MaterialEditorProps) {
   const openingStockId = useRecordId();
   const category = material?.category ?? prefill?.category ?? 'wax';
   const unit = material?.unit ?? CATEGORY_UNITS[category][0];
-  const { form, control, values, runAndClose } = useEditor(createSchema, {
+  const { form, control, values, submitCommand } = useEditor(createSchema, {
     name: material?.name ?? prefill?.name ?? '',
     category,
     unit,
     densityGPerMl: formatter.formatNumberInput(material?.densityGPerMl ?? DEFAULT_DENSITY, 2),
     openingQuantity: createQuantityInput(formatter, unit),
     openingCost: '',
-    reorderLevel: createQuantityInput(formatter, unit, material?.reorderLevel),
+    reorderLevel: createQuantityInput(
+      formatter,
+      unit,
+      material?.reorderLevel,
+      material?.displayUnit,
+    ),
+    packSize: createQuantityInput(formatter, unit, material?.packSize, material?.displayUnit),
     supplierNote: material?.supplierNote ?? '',
   });
   const isUnitLocked = material !== undefined && isMaterialReferenced(tables, id);
   const selectableUnits = isUnitLocked ? [unit] : CATEGORY_UNITS[values.category];
 
+  const [isUnitChosen, setIsUnitChosen] = useState(material !== undefined);
+
   function applyUnit(selectedUnit: StockUnit) {
     form.setValue('unit', selectedUnit);
     if (selectedUnit !== 'ml') form.resetField('densityGPerMl');
-    for (const name of ['openingQuantity', 'reorderLevel'] as const)
-      form.setValue(name, changeStockUnit(formatter, values[name], selectedUnit));
+    for (const name of QUANTITY_FIELD_NAMES) {
+      const input = adaptQuantityInput(values[name], createQuantityInput(formatter, selectedUnit));
+      if (input.text !== values[name].text && values[name].storedQuantity !== 0)
+        form.setError(name, {
+          message: `This was ${values[name].text} ${values[name].unit}. Enter it in the new unit.`,
+        });
+      form.setValue(name, input);
+    }
+  }
+
+  /** A category's default unit never replaces one that was chosen or typed in. */
+  function applyCategory(selected: MaterialCategory) {
+    const isUnitInUse =
+      isUnitChosen || QUANTITY_FIELD_NAMES.some((name) => values[name].text !== '');
+    const units = CATEGORY_UNITS[selected];
+    if (!isUnitLocked && !(isUnitInUse && units.includes(values.unit))) applyUnit(units[0]);
   }
 
   return (
@@ -93,29 +124,52 @@ export function MaterialEditor({ material, prefill }: MaterialEditorProps) {
       title={material ? 'Edit material' : 'New material'}
       form={form}
       onSave={({ openingQuantity: quantity, openingCost: totalCost = 0, ...fields }) =>
-        runAndClose(
+        submitCommand(
           saveMaterial,
           {
             ...fields,
             id,
+            packSize: fields.packSize || undefined,
             openingStock:
-              quantity > 0 ? { id: openingStockId, quantity, totalCost, date: today } : undefined,
+              quantity > 0
+                ? {
+                    id: openingStockId,
+                    quantity,
+                    totalCost,
+                    date: today,
+                    inputUnit: values.openingQuantity.unit,
+                  }
+                : undefined,
           },
           {
             message: 'Material saved',
-            getErrorField: ({ code }) => code === 'unit_not_allowed' && 'category',
+            errorFields: {
+              unit_not_allowed: 'category',
+              duplicate_name: 'name',
+              fractional_vessel: () =>
+                QUANTITY_FIELD_NAMES.find(
+                  (name) => ({ ...fields, openingQuantity: quantity })[name] % 1 !== 0,
+                ) ?? 'category',
+            },
           },
         )
       }
     >
       <Card>
-        <TextInputField control={control} name="name" label="Name" autoFocus={!material} />
+        <NameField
+          tableName="materials"
+          recordId={id}
+          control={control}
+          name="name"
+          label="Name"
+          autoFocus={!material}
+        />
         <ChoiceField
           control={control}
           name="category"
           label="Category"
           options={listOptions(MATERIAL_CATEGORY_LABELS)}
-          onSelect={(selected) => isUnitLocked || applyUnit(CATEGORY_UNITS[selected][0])}
+          onSelect={applyCategory}
         />
         <ChoiceField
           control={control}
@@ -125,7 +179,10 @@ export function MaterialEditor({ material, prefill }: MaterialEditorProps) {
             isUnitLocked ? 'Fixed, because recipes or stock entries use this material.' : undefined
           }
           options={UNIT_OPTIONS.filter(({ value }) => selectableUnits.includes(value))}
-          onSelect={applyUnit}
+          onSelect={(selected) => {
+            setIsUnitChosen(true);
+            applyUnit(selected);
+          }}
         />
         {values.unit === 'ml' && (
           <NumberField
@@ -137,7 +194,7 @@ export function MaterialEditor({ material, prefill }: MaterialEditorProps) {
           />
         )}
       </Card>
-      {!material && (
+      {!material && !isForPurchase && (
         <Section title="Already on your shelf (optional)">
           <Card>
             <QuantityField control={control} name="openingQuantity" label="Amount you have" />
@@ -154,6 +211,14 @@ export function MaterialEditor({ material, prefill }: MaterialEditorProps) {
             hint="Shown as low at or below this amount."
           />
           <TextInputField control={control} name="supplierNote" label="Supplier note" multiline />
+          <Disclosure label="Sold in packs" isExpanded={material?.packSize !== undefined}>
+            <QuantityField
+              control={control}
+              name="packSize"
+              label="Pack size"
+              hint="The restock list rounds up to whole packs."
+            />
+          </Disclosure>
         </Card>
       </Section>
     </EditorScreen>

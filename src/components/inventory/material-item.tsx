@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { isLowStock, type Material, type MaterialCategory } from '@/domain';
+import { calculateShortage, isLowStock, type Material, type MaterialCategory } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
-import { MATERIAL_CATEGORY_LABELS } from '@/wording/labels';
+import { MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
 
 import { ListItem, type BadgeProps, type GlyphName } from '../ui';
 
@@ -19,19 +19,19 @@ const MATERIAL_ICONS: Record<MaterialCategory, GlyphName> = {
 export function getStockBadge(material: Material): BadgeProps | undefined {
   if (material.archived) return { label: 'Archived', accent: 'secondary' };
   return isLowStock(material)
-    ? { label: 'Low', accent: material.onHand < 0 ? 'danger' : 'warning' }
+    ? { label: 'Low', accent: calculateShortage(material) > 0 ? 'danger' : 'warning' }
     : undefined;
 }
 
 export function MaterialItem({ material }: { material: Material }) {
-  const { formatQuantity } = useFormatter();
+  const { formatInUnit } = useFormatter();
   return (
     <ListItem
       icon={MATERIAL_ICONS[material.category]}
       title={material.name}
       caption={MATERIAL_CATEGORY_LABELS[material.category]}
-      value={formatQuantity(material.onHand, material.unit)}
-      valueColor={material.onHand < 0 ? 'danger' : 'text'}
+      value={formatInUnit(material.onHand, material.displayUnit)}
+      valueColor={calculateShortage(material) > 0 ? 'danger' : 'text'}
       badge={getStockBadge(material)}
       onPress={() => router.push(`/materials/${material.id}`)}
     />

@@ -7,22 +7,25 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { sortByName } from '@/lib/text-search';
 
-import { PickerField, type PickerBinding } from '../editors';
+import { PickerField, type PickerBinding } from '../forms';
 
 interface MaterialPickerFieldProps<Values extends FieldValues> extends PickerBinding<Values> {
   category?: MaterialCategory;
   /** The category that a material created from the picker starts with. */
   initialCategory?: MaterialCategory;
+  /** A material created for a purchase is not asked for opening stock, which the purchase would repeat. */
+  isForPurchase?: boolean;
 }
 
 /** Offers active materials, plus the selected one even if it was archived or recategorized. */
 export function MaterialPickerField<Values extends FieldValues>({
   category,
   initialCategory = category,
+  isForPurchase,
   ...binding
 }: MaterialPickerFieldProps<Values>) {
   const { materials } = useTables();
-  const { formatQuantity } = useFormatter();
+  const { formatInUnit } = useFormatter();
   const selectedId: string = useWatch({ control: binding.control, name: binding.name });
   const options = useMemo(
     () =>
@@ -32,12 +35,12 @@ export function MaterialPickerField<Values extends FieldValues>({
             material.id === selectedId ||
             (!material.archived && (!category || material.category === category)),
         )
-        .map(({ id, name, onHand, unit }) => ({
+        .map(({ id, name, onHand, displayUnit }) => ({
           value: id,
           label: name,
-          caption: `${formatQuantity(onHand, unit)} on hand`,
+          caption: `${formatInUnit(onHand, displayUnit)} on hand`,
         })),
-    [materials, selectedId, category, formatQuantity],
+    [materials, selectedId, category, formatInUnit],
   );
   return (
     <PickerField
@@ -48,7 +51,12 @@ export function MaterialPickerField<Values extends FieldValues>({
         openEditor: (id, name) =>
           router.push({
             pathname: '/materials/new',
-            params: { newId: id, name, category: initialCategory },
+            params: {
+              newId: id,
+              name,
+              category: initialCategory,
+              source: isForPurchase ? 'purchase' : undefined,
+            },
           }),
       }}
     />

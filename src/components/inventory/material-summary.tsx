@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import {
   calculateMaterialValue,
   calculateReservedStock,
+  calculateShortage,
   getKnownUnitCost,
   listRecipesUsingMaterial,
   type Material,
@@ -16,20 +17,20 @@ import { getStockBadge } from './material-item';
 
 export function MaterialSummary({ material }: { material: Material }) {
   const tables = useTables();
-  const { formatQuantity, formatCurrency, formatUnitCost, formatBulkCost } = useFormatter();
-  const { id, unit, onHand } = material;
+  const { formatInUnit, formatCurrency, formatUnitCost, formatBulkCost } = useFormatter();
+  const { id, displayUnit, onHand } = material;
   const unitCost = getKnownUnitCost(tables, material);
   const recipes = listRecipesUsingMaterial(tables, id);
   return (
     <>
       <FigureCard
         label="On hand"
-        value={formatQuantity(onHand, unit)}
-        color={onHand < 0 ? 'danger' : 'primary'}
-        caption={`Reorder at ${formatQuantity(material.reorderLevel, unit)}`}
+        value={formatInUnit(onHand, displayUnit)}
+        color={calculateShortage(material) > 0 ? 'danger' : 'primary'}
+        caption={`Reorder at ${formatInUnit(material.reorderLevel, displayUnit)}`}
         badge={getStockBadge(material)}
       />
-      {onHand < 0 && (
+      {calculateShortage(material) > 0 && (
         <Banner
           accent="danger"
           message="More was used than you entered. Add the missing purchase, or set a counted amount with Adjust."
@@ -41,14 +42,14 @@ export function MaterialSummary({ material }: { material: Material }) {
         ) : (
           <ValueRow
             title="Average cost"
-            value={formatUnitCost(unitCost, unit)}
-            valueCaption={formatBulkCost(unitCost, unit)}
+            value={formatUnitCost(unitCost, displayUnit)}
+            valueCaption={formatBulkCost(unitCost, displayUnit)}
           />
         )}
         <ValueRow title="Stock value" value={formatCurrency(calculateMaterialValue(material))} />
         <ValueRow
           title="Reserved for plans"
-          value={formatQuantity(calculateReservedStock(tables).get(id) ?? 0, unit)}
+          value={formatInUnit(calculateReservedStock(tables).get(id) ?? 0, displayUnit)}
         />
         {material.supplierNote !== undefined && (
           <ValueRow title="Supplier note" note={material.supplierNote} />

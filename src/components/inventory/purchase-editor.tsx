@@ -1,75 +1,131 @@
 import { useFieldArray } from 'react-hook-form';
+import * as z from 'zod/mini';
 
 import { useRuntime } from '@/context/runtime';
 import {
   calculateOrderTotal,
-  removeMovement,
+  canBecomeOpeningStock,
+  getRow,
+  markOpeningStock,
+  removeSupplierOrder,
   saveSupplierOrder,
-  type StockMovement,
+  type DomainErrorParameters,
+  type Purchase,
+  type SupplierOrderInput,
 } from '@/domain';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
+import { useTables } from '@/hooks/use-tables';
 
-import { useRecalculationOffer } from '../batches/use-recalculation-offer';
-import { AmountField, DateField, DeleteAction, EditorScreen, QuantityField } from '../editors';
-import { Button, Card, FieldRow } from '../ui';
+import {
+  AmountField,
+  createQuantityInput,
+  DateField,
+  DeleteAction,
+  EditorScreen,
+  QuantityField,
+  useEditor,
+} from '../forms';
+import { Button, Card, FieldRow, TextButton } from '../ui';
+import { AbsorbingCountNotice } from './absorbing-count-notice';
 import { MaterialPickerField } from './material-picker-field';
 import { createPurchaseSchema } from './purchase-form';
 import { PurchasePreview } from './purchase-preview';
 import { useMaterialUnit } from './use-material-unit';
 
 interface PurchaseEditorProps {
-  purchase?: StockMovement;
+  order?: SupplierOrderInput;
+  /** The line of `order` from whose history the editor was opened. */
+  openedLine?: Purchase;
   prefill?: { materialId?: string; quantity?: number };
 }
 
-/** Creates a supplier order of one or more lines, or edits one stored purchase. */
-export function PurchaseEditor({ purchase, prefill }: PurchaseEditorProps) {
+/** Creates a supplier order, or edits one as it was printed. */
+export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorProps) {
   const { generateId } = useRuntime();
-  const { formatAmountInput, formatCurrency } = useFormatter();
-  const { createInput, changeMaterial } = useMaterialUnit();
-  const { offerAfterChange } = useRecalculationOffer();
+  const tables = useTables();
+  const formatter = useFormatter();
+  const { createInput, changeMaterial } = useMaterialUnit('stock');
   const today = useToday();
-  const firstLineId = useRecordId(purchase?.id);
-  const { materialId = '', quantity } = purchase ?? prefill ?? {};
-  const { form, control, schema, values, runAndClose } = useEditor(createPurchaseSchema, {
-    lines: [
-      {
-        id: firstLineId,
-        materialId,
-        quantity: createInput(materialId, quantity),
-        totalCost: formatAmountInput(purchase?.totalCost),
-      },
-    ],
-    shippingAndTax: '',
-    date: purchase?.date ?? today,
-  });
+  const id = useRecordId(order?.id);
+  const firstLineId = useRecordId();
+  const { materialId = '', quantity } = prefill ?? {};
+  const { form, control, schema, values, submitCommand, submitStockCommand } = useEditor(
+    createPurchaseSchema,
+    {
+      lines: order?.lines.map((line) => ({
+        id: line.id,
+        materialId: line.materialId,
+        quantity: createQuantityInput(
+          formatter,
+          getRow(tables, 'materials', line.materialId).unit,
+          line.quantity,
+          line.inputUnit,
+        ),
+        totalCost: formatter.formatAmountInput(line.totalCost),
+      })) ?? [
+        { id: firstLineId, materialId, quantity: createInput(materialId, quantity), totalCost: '' },
+      ],
+      shippingAndTax: formatter.formatAmountInput(order?.shippingAndTax || undefined),
+      date: order?.date ?? today,
+    },
+  );
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'fieldKey' });
-  const order = schema.safeParse(values).data;
-  const previewTables = useCommandPreview(saveSupplierOrder, order);
+  const createOrderInput = (output: z.output<typeof schema>): SupplierOrderInput => ({
+    ...output,
+    id,
+    lines: output.lines.map((line, index) => ({
+      ...line,
+      inputUnit: values.lines[index]?.quantity.unit,
+    })),
+  });
+  const parsed = schema.safeParse(values).data;
+  const previewTables = useCommandPreview(saveSupplierOrder, parsed && createOrderInput(parsed));
+  const errorFields = {
+    future_date: 'date',
+    fractional_vessel: (parameters: DomainErrorParameters) =>
+      `lines.${parsed?.lines.findIndex((line) => line.materialId === parameters.materialId && line.quantity === parameters.quantity) ?? 0}.quantity` as const,
+  } as const;
+
+  const saveAsOpeningStock = (lineId: string) =>
+    form.handleSubmit((output) =>
+      submitCommand<SupplierOrderInput>(
+        (current, input, context) =>
+          markOpeningStock(
+            saveSupplierOrder(current, input, context),
+            { id: lineId, isOpeningStock: true },
+            context,
+          ),
+        createOrderInput(output),
+        { message: 'Saved as opening stock', canUndo: true, errorFields },
+      ),
+    );
 
   return (
     <EditorScreen
-      title={purchase ? 'Edit purchase' : 'Add purchase'}
+      title={order ? 'Edit purchase' : 'Add purchase'}
       form={form}
-      summary={{ label: 'Total paid', value: order && formatCurrency(calculateOrderTotal(order)) }}
-      onSave={(input) =>
-        offerAfterChange(runAndClose(saveSupplierOrder, input, { message: 'Purchase saved' }))
+      summary={{
+        label: 'Total paid',
+        value: parsed && formatter.formatCurrency(calculateOrderTotal(parsed)),
+      }}
+      onSave={(output) =>
+        submitStockCommand(saveSupplierOrder, createOrderInput(output), {
+          message: 'Purchase saved',
+          errorFields,
+        })
       }
       headerActions={
-        purchase && (
+        order && (
           <DeleteAction
             label="Delete purchase"
             onPress={() =>
-              offerAfterChange(
-                runAndClose(removeMovement, purchase, {
-                  message: 'Purchase deleted',
-                  canUndo: true,
-                }),
-              )
+              submitCommand(removeSupplierOrder, order, {
+                message: 'Purchase deleted',
+                canUndo: true,
+              })
             }
           />
         )
@@ -81,6 +137,7 @@ export function PurchaseEditor({ purchase, prefill }: PurchaseEditorProps) {
             control={control}
             name={`lines.${index}.materialId`}
             label="Material"
+            isForPurchase
             isInitiallyOpen={field.materialId === ''}
             onSelect={(selectedId) =>
               form.setValue(
@@ -99,36 +156,35 @@ export function PurchaseEditor({ purchase, prefill }: PurchaseEditorProps) {
             />
             <AmountField control={control} name={`lines.${index}.totalCost`} label="Total cost" />
           </FieldRow>
-          {previewTables && (
-            <PurchasePreview
-              tables={previewTables}
-              movementId={field.id}
-              hasShipping={order?.shippingAndTax !== 0}
-            />
-          )}
+          {previewTables && <PurchasePreview tables={previewTables} movementId={field.id} />}
         </Card>
       ))}
-      {!purchase && (
-        <Button
-          label="Add another item"
-          icon="add"
-          variant="tinted"
-          onPress={() =>
-            append({ id: generateId(), materialId: '', quantity: createInput(''), totalCost: '' })
-          }
-        />
-      )}
+      <Button
+        label="Add another item"
+        icon="add"
+        variant="tinted"
+        onPress={() =>
+          append({ id: generateId(), materialId: '', quantity: createInput(''), totalCost: '' })
+        }
+      />
       <Card>
-        {!purchase && (
-          <AmountField
-            control={control}
-            name="shippingAndTax"
-            label="Shipping and tax (optional)"
-            hint="Added to the cost of the items, split by their value."
-          />
-        )}
+        <AmountField
+          control={control}
+          name="shippingAndTax"
+          label="Shipping and tax (optional)"
+          hint="Added to the cost of the items, split by their value."
+        />
         <DateField control={control} name="date" label="Date" />
       </Card>
+      <AbsorbingCountNotice previewTables={previewTables} />
+      {openedLine &&
+        canBecomeOpeningStock(tables, openedLine) &&
+        values.lines.some((line) => line.id === openedLine.id) && (
+          <TextButton
+            label={`Save ${getRow(tables, 'materials', openedLine.materialId).name} as opening stock instead`}
+            onPress={saveAsOpeningStock(openedLine.id)}
+          />
+        )}
     </EditorScreen>
   );
 }

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { NumberSchemas } from '@/forms/number-schemas';
-import { createSelectionSchema, dateInputSchema } from '@/forms/text-schemas';
+import { createSelectionSchema, dateInputSchema, type NumberSchemas } from '../forms';
 
 export function createPurchaseSchema(numbers: NumberSchemas) {
   return z.object({

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import { calculateRestockTotal, listRestockItems } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
-import { joinCaption } from '@/wording/phrases';
+import { joinCaption } from '@/messages/phrases';
 
 import { Banner, FigureCard, ListItem, ListScreen } from '../ui';
 
 export function RestockList() {
-  const { formatCurrency, formatQuantity } = useFormatter();
+  const { formatCurrency, formatInUnit } = useFormatter();
   const items = listRestockItems(useTables());
   return (
     <ListScreen
@@ -29,7 +29,7 @@ export function RestockList() {
       sections={[{ key: '', items }]}
       getItemKey={({ material }) => material.id}
       renderItem={({
-        material: { id, name, unit, onHand, supplierNote },
+        material: { id, name, displayUnit, onHand, supplierNote },
         reserved,
         quantityToBuy,
         estimatedCost,
@@ -37,11 +37,11 @@ export function RestockList() {
         <ListItem
           title={name}
           caption={joinCaption(
-            `${formatQuantity(onHand, unit)} on hand`,
-            reserved > 0 && `${formatQuantity(reserved, unit)} reserved`,
+            `${formatInUnit(onHand, displayUnit)} on hand`,
+            reserved > 0 && `${formatInUnit(reserved, displayUnit)} reserved`,
           )}
           note={supplierNote}
-          value={`Buy ${formatQuantity(quantityToBuy, unit)}`}
+          value={quantityToBuy > 0 ? `Buy ${formatInUnit(quantityToBuy, displayUnit)}` : 'Buy some'}
           valueCaption={
             estimatedCost === undefined ? 'No price yet' : `about ${formatCurrency(estimatedCost)}`
           }

@@ -1,17 +1,30 @@
 import { findRow } from '@/domain';
-import { changeStockUnit, createQuantityInput, type QuantityInput } from '@/forms/number-schemas';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 
-/** Builds quantity inputs in the unit of a material that may not be chosen yet. */
-export function useMaterialUnit() {
+import { adaptQuantityInput, createQuantityInput, type QuantityInput } from '../forms';
+
+/**
+ * Builds quantity inputs for a material that may not be chosen yet: in the unit that it was last
+ * bought in for `stock`, and in the unit of the settings for `weighing`.
+ */
+export function useMaterialUnit(purpose: 'stock' | 'weighing') {
   const tables = useTables();
   const formatter = useFormatter();
-  const getUnit = (materialId: string) => findRow(tables, 'materials', materialId)?.unit ?? 'pcs';
+
+  function createInput(materialId: string, quantity?: number): QuantityInput {
+    const { unit = 'pcs', displayUnit } = findRow(tables, 'materials', materialId) ?? {};
+    return createQuantityInput(
+      formatter,
+      unit,
+      quantity,
+      purpose === 'stock' ? displayUnit : undefined,
+    );
+  }
+
   return {
-    createInput: (materialId: string, quantity?: number) =>
-      createQuantityInput(formatter, getUnit(materialId), quantity),
+    createInput,
     changeMaterial: (input: QuantityInput, materialId: string) =>
-      changeStockUnit(formatter, input, getUnit(materialId)),
+      adaptQuantityInput(input, createInput(materialId)),
   };
 }

@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { FREE_RECIPE_LIMIT, FREE_REMINDER_LIMIT } from '@/constants/limits';
 import { useRuntime } from '@/context/runtime';
-import { navigateBack } from '@/hooks/navigation';
 import { useAsyncTask } from '@/hooks/use-async-task';
 import { useTables } from '@/hooks/use-tables';
+import { formatCount } from '@/messages/phrases';
+import { navigateBack } from '@/navigation/actions';
 import type { SubscriptionOutcome } from '@/services/billing/subscription-controller';
 import type { StoreProduct } from '@/services/types';
-import { formatCount } from '@/wording/phrases';
 
 import {
   ActionBar,

@@ -9,12 +9,13 @@ import {
   getRow,
   type SalesProfit,
 } from '@/domain';
+import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePeriodSelection, type PeriodChoice } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 import { filterByPeriod, type Period } from '@/lib/calendar';
-import { CHANNEL_LABELS } from '@/wording/labels';
-import { formatMargin, formatPeriod, joinCaption } from '@/wording/phrases';
+import { CHANNEL_LABELS } from '@/messages/labels';
+import { formatMargin, formatPeriod, joinCaption } from '@/messages/phrases';
 
 import { CategoryBreakdown } from '../expenses/category-breakdown';
 import { FigureCard, ItemGroup, ListItem, ScrollScreen, Section, ValueRow } from '../ui';
@@ -29,7 +30,7 @@ export function ProfitReport(props: { initialChoice?: PeriodChoice; initialPerio
   const { period } = selection;
   const estimate = calculateProfit(tables, period);
   const recipeTotals = calculateProfitByRecipe(tables, period);
-  const stockValue = calculateStockValue(tables);
+  const stockValue = calculateStockValue(tables, useToday());
 
   const renderBreakdownItem = (
     title: string,

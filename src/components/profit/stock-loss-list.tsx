@@ -10,14 +10,14 @@ import {
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { ALL_TIME, formatDate, type Period } from '@/lib/calendar';
-import { ADJUSTMENT_REASON_LABELS, WRITE_OFF_REASON_LABELS } from '@/wording/labels';
-import { formatCount, formatPeriod, joinCaption } from '@/wording/phrases';
+import { ADJUSTMENT_REASON_LABELS, WRITE_OFF_REASON_LABELS } from '@/messages/labels';
+import { formatCount, formatPeriod, joinCaption } from '@/messages/phrases';
 
 import { createDatedSections, FigureCard, ListItem, ListScreen } from '../ui';
 
 function StockLossItem({ loss }: { loss: StockLoss }) {
   const tables = useTables();
-  const { formatCurrency, formatQuantity } = useFormatter();
+  const { formatCurrency, formatInUnit } = useFormatter();
   const value = formatCurrency(loss.cost);
   if ('batch' in loss) {
     const caption = joinCaption(
@@ -34,11 +34,10 @@ function StockLossItem({ loss }: { loss: StockLoss }) {
       />
     );
   }
-  const { materialId, reason, quantity } = loss.movement;
-  const { name, unit } = getRow(tables, 'materials', materialId);
+  const { name, displayUnit } = getRow(tables, 'materials', loss.movement.materialId);
   const caption = joinCaption(
-    reason && ADJUSTMENT_REASON_LABELS[reason],
-    formatQuantity(-quantity, unit),
+    ADJUSTMENT_REASON_LABELS[loss.reason],
+    loss.cost < 0 ? 'Cancels an earlier loss' : formatInUnit(-loss.quantity, displayUnit),
   );
   return (
     <ListItem

@@ -1,23 +1,26 @@
 import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
 
 import { calculateStockValue, findCostOmissions, getBatchName } from '@/domain';
+import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
-import { joinCaption } from '@/wording/phrases';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
+import { joinCaption } from '@/messages/phrases';
 
-import { ListItem, ListScreen } from '../ui';
+import { DateBox, FigureCard, ListItem, ListScreen } from '../ui';
 
 export function StockValueList() {
   const tables = useTables();
-  const { formatCurrency, formatQuantity, formatUnitCost } = useFormatter();
-  const { materials, candles } = calculateStockValue(tables);
+  const { formatCurrency, formatInUnit, formatUnitCost } = useFormatter();
+  const [date, setDate] = useState(useToday());
+  const { materials, candles } = useMemo(() => calculateStockValue(tables, date), [tables, date]);
   const materialItems = materials.lines.map(
-    ({ id, material: { name, onHand, unit, avgUnitCost }, value }) => ({
+    ({ id, material: { name, onHand, displayUnit, avgUnitCost }, value }) => ({
       id,
       value,
       title: name,
-      caption: `${formatQuantity(onHand, unit)} at ${formatUnitCost(avgUnitCost, unit)}`,
+      caption: `${formatInUnit(onHand, displayUnit)} at ${formatUnitCost(avgUnitCost, displayUnit)}`,
       onPress: () => router.push(`/materials/${id}`),
     }),
   );
@@ -26,7 +29,7 @@ export function StockValueList() {
     value,
     title: getBatchName(tables, batch),
     caption: joinCaption(
-      `${batch.unitsRemaining} at ${formatCurrency(batch.unitCost ?? 0)}`,
+      `${batch.unitsRemaining} at ${formatCurrency(batch.unitCost)}`,
       findCostOmissions(batch.recipeSnapshot) && INCOMPLETE_COST_LABEL,
     ),
     onPress: () => router.push(`/batches/${id}`),
@@ -34,6 +37,14 @@ export function StockValueList() {
   return (
     <ListScreen
       title="Stock value"
+      header={
+        <FigureCard
+          label="Materials and candles, at cost"
+          value={formatCurrency(materials.total + candles.total)}
+        >
+          <DateBox label="At the end of" value={date} onChange={setDate} />
+        </FigureCard>
+      }
       sections={[
         { key: 'Finished candles', items: candleItems },
         { key: 'Materials', items: materialItems },

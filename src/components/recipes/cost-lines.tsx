@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { getRow, type CostLine, type CostOmissions } from '@/domain';
+import { getKnownUnitCost, getRow, type CostLine, type CostOmissions } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import type { MinorUnits } from '@/lib/decimal';
@@ -10,9 +10,11 @@ import { Banner, ItemGroup, ValueRow } from '../ui';
 export function CostOmissionsBanner({ omissions }: { omissions: CostOmissions | undefined }) {
   const tables = useTables();
   if (!omissions) return null;
-  const reasons = omissions.unpricedMaterialIds.map(
-    (id) => `${getRow(tables, 'materials', id).name} (no purchase to price it from)`,
-  );
+  const reasons = omissions.unpricedMaterialIds.map((id) => {
+    const material = getRow(tables, 'materials', id);
+    const isPriced = getKnownUnitCost(tables, material) !== undefined;
+    return `${material.name} (${isPriced ? 'Correct pour will price it' : 'no purchase to price it from'})`;
+  });
   if (omissions.isFragranceMissing) reasons.push('fragrance (none chosen)');
   return <Banner message={`This cost leaves out ${reasons.join(', ')}.`} />;
 }

@@ -1,6 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
 
-import { QuantityField } from '../editors';
+import { QuantityField } from '../forms';
 import { MaterialPickerField } from '../inventory/material-picker-field';
 import { useMaterialUnit } from '../inventory/use-material-unit';
 import { Button, Card, Column, Section } from '../ui';
@@ -8,7 +8,7 @@ import type { RecipeFormApi } from './recipe-form';
 
 export function ExtraFields({ form }: { form: RecipeFormApi }) {
   const { control } = form;
-  const { createInput, changeMaterial } = useMaterialUnit();
+  const { createInput, changeMaterial } = useMaterialUnit('weighing');
   const { fields, append, remove } = useFieldArray({ control, name: 'formula.extras' });
   return (
     <Section title="Wick, dye, label and more">

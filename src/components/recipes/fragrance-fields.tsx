@@ -1,7 +1,7 @@
 import { splitFillWeight } from '@/domain';
-import { useFormatter, useNumberSchemas } from '@/hooks/use-formatter';
+import { useFormatter } from '@/hooks/use-formatter';
 
-import { NumberField } from '../editors';
+import { NumberField, useNumberSchemas } from '../forms';
 import { MaterialPickerField } from '../inventory/material-picker-field';
 import { Card, ItemGroup, Section, ValueRow } from '../ui';
 import type { RecipeFormApi } from './recipe-form';

@@ -4,11 +4,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
 import { calculateSuggestedPrice } from '@/domain';
-import { useFormatter, useNumberSchemas } from '@/hooks/use-formatter';
+import { useFormatter } from '@/hooks/use-formatter';
 import type { MinorUnits } from '@/lib/decimal';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 
-import { AmountField, NumberField } from '../editors';
+import { AmountField, NumberField, useNumberSchemas } from '../forms';
 import { Banner, Button, FieldRow, ItemGroup, ValueRow } from '../ui';
 
 interface PriceHelperProps {

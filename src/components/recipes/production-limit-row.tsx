@@ -1,6 +1,6 @@
 import { findProductionLimit, type Formula } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
-import { formatCount } from '@/wording/phrases';
+import { formatCount } from '@/messages/phrases';
 
 import { ItemGroup, ValueRow } from '../ui';
 

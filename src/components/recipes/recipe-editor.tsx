@@ -1,3 +1,5 @@
+import * as z from 'zod/mini';
+
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import {
   calculateBlendTotal,
@@ -7,14 +9,19 @@ import {
   saveRecipe,
   type Recipe,
 } from '@/domain';
-import { createQuantityInput } from '@/forms/number-schemas';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 
-import { EditorScreen, QuantityField, TextInputField } from '../editors';
+import {
+  createQuantityInput,
+  EditorScreen,
+  NameField,
+  QuantityField,
+  TextInputField,
+  useEditor,
+} from '../forms';
 import { MaterialPickerField } from '../inventory/material-picker-field';
 import { useMaterialUnit } from '../inventory/use-material-unit';
 import { Card, Section } from '../ui';
@@ -39,7 +46,7 @@ const COPY_SUFFIX = ' copy';
 export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
   const tables = useTables();
   const formatter = useFormatter();
-  const { createInput } = useMaterialUnit();
+  const { createInput } = useMaterialUnit('weighing');
   const id = useRecordId(recipe?.id ?? prefill?.newId);
   const source = recipe ?? prefill?.source;
   const copyName =
@@ -51,7 +58,7 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
   const waxes = source?.waxes ?? [
     { materialId: firstWax && !secondWax ? firstWax.id : '', percent: 100 },
   ];
-  const { form, control, schema, values, runAndClose } = useEditor(createRecipeSchema, {
+  const { form, control, schema, values, submitCommand } = useEditor(createRecipeSchema, {
     name: recipe?.name ?? copyName ?? prefill?.name ?? '',
     formula: {
       vesselMaterialId: source?.vesselMaterialId ?? '',
@@ -60,7 +67,7 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
         materialId,
         percent: formatter.formatNumberInput(percent),
       })),
-      fragranceMaterialId: source?.fragranceMaterialId ?? '',
+      fragranceMaterialId: source?.fragrances[0]?.materialId ?? '',
       fragranceLoadPct: source ? formatter.formatNumberInput(source.fragranceLoadPct) : '',
       extras: (source?.extras ?? []).map(({ materialId, qtyPerUnit }) => ({
         materialId,
@@ -70,7 +77,15 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
     defaultPrice: formatter.formatAmountInput(source?.defaultPrice),
     notes: source?.notes ?? '',
   });
-  const formula = schema.shape.formula.safeParse(values.formula).data;
+  const createFormula = ({
+    fragranceMaterialId,
+    ...fields
+  }: z.output<typeof schema>['formula']) => ({
+    ...fields,
+    fragrances: fragranceMaterialId ? [{ materialId: fragranceMaterialId, parts: 1 }] : [],
+  });
+  const formulaFields = schema.shape.formula.safeParse(values.formula).data;
+  const formula = formulaFields && createFormula(formulaFields);
   const isCostable =
     formula &&
     calculateBlendTotal(formula.waxes) === 100 &&
@@ -86,20 +101,27 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
         label: costing?.omissions ? INCOMPLETE_COST_LABEL : 'Cost per candle',
         value: costing && formatter.formatCurrency(costing.unitCost),
       }}
-      onSave={({ formula: formulaFields, ...fields }) =>
-        runAndClose(
+      onSave={(fields) =>
+        submitCommand(
           saveRecipe,
-          { id, ...fields, ...formulaFields },
+          { id, ...fields, ...createFormula(fields.formula) },
           {
             message: 'Recipe saved',
-            getErrorField: ({ code }) => code === 'wax_blend_total' && 'root.blend',
+            errorFields: { wax_blend_total: 'root.blend', duplicate_name: 'name' },
           },
         )
       }
-      headerActions={recipe && <RecipeMenu recipe={recipe} runAndClose={runAndClose} />}
+      headerActions={recipe && <RecipeMenu recipe={recipe} submitCommand={submitCommand} />}
     >
       <Card>
-        <TextInputField control={control} name="name" label="Name" autoFocus={!recipe} />
+        <NameField
+          tableName="recipes"
+          recordId={id}
+          control={control}
+          name="name"
+          label="Name"
+          autoFocus={!recipe}
+        />
         <MaterialPickerField
           control={control}
           name="formula.vesselMaterialId"

@@ -1,13 +1,13 @@
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import type { NumberSchemas } from '@/forms/number-schemas';
 import {
   createSelectionSchema,
   nameInputSchema,
   noteInputSchema,
   optionalSelectionSchema,
-} from '@/forms/text-schemas';
+  type NumberSchemas,
+} from '../forms';
 
 export function createRecipeSchema(numbers: NumberSchemas) {
   return z.object({

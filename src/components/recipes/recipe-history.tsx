@@ -5,16 +5,16 @@ import { findCostOmissions, isProduced } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
-import { joinCaption } from '@/wording/phrases';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
+import { joinCaption } from '@/messages/phrases';
 
 import { ExpandableGroup, ListItem, Section } from '../ui';
 
 export const RecipeHistory = memo(function RecipeHistory({ recipeId }: { recipeId: string }) {
   const { formatCurrency } = useFormatter();
-  const batches = useTables().batches.filter(
-    (batch) => batch.recipeId === recipeId && isProduced(batch),
-  );
+  const batches = useTables()
+    .batches.filter(isProduced)
+    .filter((batch) => batch.recipeId === recipeId);
   if (batches.length === 0) return null;
   return (
     <Section title="Past batches" value={String(batches.length)}>
@@ -26,7 +26,7 @@ export const RecipeHistory = memo(function RecipeHistory({ recipeId }: { recipeI
             title={joinCaption(`#${batch.batchNumber}`, formatDate(batch.pourDate))}
             caption={batch.rating ? `Rated ${batch.rating} of 5` : 'Not rated'}
             note={batch.resultNotes}
-            value={formatCurrency(batch.unitCost ?? 0)}
+            value={formatCurrency(batch.unitCost)}
             valueCaption={
               findCostOmissions(batch.recipeSnapshot) ? INCOMPLETE_COST_LABEL : 'cost each'
             }

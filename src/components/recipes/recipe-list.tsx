@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { calculateRecipeCosting, findRow, type Recipe } from '@/domain';
-import { openLimitedEditor } from '@/hooks/navigation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { filterByQuery, sortByName } from '@/lib/text-search';
-import { INCOMPLETE_COST_LABEL } from '@/wording/labels';
-import { joinCaption } from '@/wording/phrases';
+import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
+import { joinCaption } from '@/messages/phrases';
+import { openLimitedEditor } from '@/navigation/actions';
 
 import { createArchiveSections, ListItem, ListScreen, NO_MATCHES, SearchBox } from '../ui';
 

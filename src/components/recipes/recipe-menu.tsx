@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 
 import { removeRecipe, setRecipeArchived, type Recipe } from '@/domain';
-import { openLimitedEditor } from '@/hooks/navigation';
 import { useArchiving } from '@/hooks/use-archiving';
-import type { useCommand } from '@/hooks/use-command';
+import { useCommand } from '@/hooks/use-command';
 import { useTables } from '@/hooks/use-tables';
+import { openLimitedEditor } from '@/navigation/actions';
 
 import { MenuButton } from '../ui';
 
 /** Actions that leave the editor replace it, which triggers its prompt about unsaved changes. */
 export function RecipeMenu({
   recipe,
-  runAndClose,
+  submitCommand,
 }: {
   recipe: Recipe;
-  runAndClose: ReturnType<typeof useCommand>;
+  submitCommand: ReturnType<typeof useCommand>;
 }) {
   const tables = useTables();
   const { archiveAction, offerArchive } = useArchiving(setRecipeArchived, recipe);
@@ -34,10 +34,10 @@ export function RecipeMenu({
           label: 'Delete',
           variant: 'danger',
           onPress: () =>
-            runAndClose(
+            submitCommand(
               removeRecipe,
               { id },
-              { message: 'Recipe deleted', canUndo: true, onRefusal: offerArchive },
+              { message: 'Recipe deleted', canUndo: true, onError: offerArchive },
             ),
         },
       ]}

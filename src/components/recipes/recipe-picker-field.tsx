@@ -1,10 +1,10 @@
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import { openLimitedEditor } from '@/hooks/navigation';
 import { useTables } from '@/hooks/use-tables';
 import { sortByName } from '@/lib/text-search';
+import { openLimitedEditor } from '@/navigation/actions';
 
-import { PickerField, type PickerBinding } from '../editors';
+import { PickerField, type PickerBinding } from '../forms';
 
 /** Offers active recipes, plus the selected one even if it was archived. */
 export function RecipePickerField<Values extends FieldValues>(binding: PickerBinding<Values>) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import type { calculateRecipeCosting } from '@/domain';
+import { calculateRecipeCosting } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { AmountField } from '../editors';
+import { AmountField } from '../forms';
 import { Button, Card, Section } from '../ui';
 import { PriceHelper } from './price-helper';
 import type { RecipeFormApi } from './recipe-form';

@@ -1,9 +1,9 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
 
 import { calculateBlendTotal } from '@/domain';
-import { useFormatter, useNumberSchemas } from '@/hooks/use-formatter';
+import { useFormatter } from '@/hooks/use-formatter';
 
-import { NumberField } from '../editors';
+import { NumberField, useNumberSchemas } from '../forms';
 import { MaterialPickerField } from '../inventory/material-picker-field';
 import { Button, Card, Column, FieldError, Section } from '../ui';
 import type { RecipeFormApi } from './recipe-form';

@@ -14,24 +14,25 @@ import {
   saveReminder,
   type Reminder,
 } from '@/domain';
-import { createRequiredTextSchema, dateInputSchema } from '@/forms/text-schemas';
 import { useCommand } from '@/hooks/use-command';
 import { useNow } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
 import { getDatePart, getTimePart, shiftDate } from '@/lib/calendar';
 import { sortByName } from '@/lib/text-search';
-import { listOptions, REPEAT_LABELS } from '@/wording/labels';
+import { listOptions, REPEAT_LABELS } from '@/messages/labels';
 
 import {
   ChoiceField,
+  createRequiredTextSchema,
   DateField,
+  dateInputSchema,
   DeleteAction,
   EditorScreen,
   PickerField,
   TextInputField,
-} from '../editors';
+  useEditor,
+} from '../forms';
 import { Banner, Button, Card } from '../ui';
 
 function createSchema() {
@@ -57,7 +58,7 @@ export function ReminderEditor({
   const id = useRecordId(reminder?.id);
   const { batchId, materialId } = reminder ?? prefill ?? {};
   const material = findRow(tables, 'materials', materialId);
-  const { form, control, values, runAndClose } = useEditor(createSchema, {
+  const { form, control, values, submitCommand } = useEditor(createSchema, {
     title: reminder?.title ?? (material ? `Restock ${material.name}` : ''),
     date: getDatePart(reminder?.fireAt ?? shiftDate(now, 1, 'day')),
     time: reminder ? getTimePart(reminder.fireAt) : DEFAULT_REMINDER_TIME,
@@ -81,7 +82,7 @@ export function ReminderEditor({
       title={reminder ? 'Edit reminder' : 'Add reminder'}
       form={form}
       onSave={({ title, date, time, repeat, linkedId }) =>
-        runAndClose(
+        submitCommand(
           saveReminder,
           {
             id,
@@ -99,7 +100,7 @@ export function ReminderEditor({
           <DeleteAction
             label="Delete reminder"
             onPress={() =>
-              runAndClose(removeReminder, { id }, { message: 'Reminder deleted', canUndo: true })
+              submitCommand(removeReminder, { id }, { message: 'Reminder deleted', canUndo: true })
             }
           />
         )
@@ -112,7 +113,7 @@ export function ReminderEditor({
             label="Stop repeating"
             variant="danger"
             onPress={() =>
-              runAndClose(endReminder, { id }, { message: 'Reminder stopped', canUndo: true })
+              submitCommand(endReminder, { id }, { message: 'Reminder stopped', canUndo: true })
             }
           />
         )

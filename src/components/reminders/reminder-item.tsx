@@ -9,8 +9,8 @@ import {
   type SnoozeInterval,
 } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
-import { listOptions, REPEAT_LABELS } from '@/wording/labels';
-import { formatLocalDateTime, joinCaption } from '@/wording/phrases';
+import { listOptions, REPEAT_LABELS } from '@/messages/labels';
+import { formatLocalDateTime, joinCaption } from '@/messages/phrases';
 
 import { AppText, Icon, IconAction, Row, TouchTarget, useMenu } from '../ui';
 

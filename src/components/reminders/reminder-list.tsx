@@ -1,7 +1,7 @@
 import { listReminderStatuses, type ReminderStatus } from '@/domain';
-import { openLimitedEditor } from '@/hooks/navigation';
 import { useNow } from '@/hooks/use-current-time';
 import { useTables } from '@/hooks/use-tables';
+import { openLimitedEditor } from '@/navigation/actions';
 
 import { ListScreen } from '../ui';
 import { NotificationBanner } from './notification-banner';

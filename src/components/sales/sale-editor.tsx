@@ -3,19 +3,19 @@ import { useMemo, useState } from 'react';
 
 import {
   calculateRevenue,
+  findRow,
   listSellableBatches,
   removeSale,
   saveSale,
   type Batch,
-  type DomainError,
+  type DomainErrorParameters,
   type Sale,
 } from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
-import { useEditor } from '@/hooks/use-editor';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
-import { CHANNEL_LABELS, listOptions } from '@/wording/labels';
+import { CHANNEL_LABELS, listOptions } from '@/messages/labels';
 
 import {
   AmountField,
@@ -24,7 +24,8 @@ import {
   DeleteAction,
   EditorScreen,
   TextInputField,
-} from '../editors';
+  useEditor,
+} from '../forms';
 import { Card, EmptyView, ScrollScreen, Section } from '../ui';
 import { createSaleSchema } from './sale-form';
 import { SaleLineFields } from './sale-line-fields';
@@ -47,7 +48,7 @@ export function SaleEditor({
     prefill ? [createLine(prefill.batch, prefill.qty)] : [],
   );
   const channelSource = sale ?? tables.sales.at(-1);
-  const { form, control, schema, values, runAndClose } = useEditor(createSaleSchema, {
+  const { form, control, schema, values, submitCommand } = useEditor(createSaleSchema, {
     lines:
       sale?.lines.map((line) => ({
         ...line,
@@ -55,16 +56,19 @@ export function SaleEditor({
         unitPrice: formatAmountInput(line.unitPrice),
       })) ?? prefilledLines,
     channel: channelSource?.channel ?? 'market',
-    channelLabel: channelSource?.channelLabel ?? '',
+    channelLabel: findRow(tables, 'outlets', channelSource?.outletId)?.name ?? '',
     fees: formatAmountInput(sale?.fees),
     date: sale?.date ?? today,
     note: sale?.note ?? '',
   });
   const lines = schema.shape.lines.safeParse(values.lines).data;
 
-  const getErrorField = ({ code, parameters }: DomainError) =>
-    code === 'insufficient_units' &&
-    (`lines.${values.lines.findLastIndex(({ batchId }) => batchId === parameters.batchId)}.qty` as const);
+  const errorFields = {
+    future_date: 'date',
+    date_before_pour: 'date',
+    insufficient_units: (parameters: DomainErrorParameters) =>
+      `lines.${values.lines.findLastIndex(({ batchId }) => batchId === parameters.batchId)}.qty` as const,
+  } as const;
 
   if (batches.length === 0 && values.lines.length === 0) {
     return (
@@ -85,14 +89,14 @@ export function SaleEditor({
       form={form}
       summary={{ label: 'Total', value: lines && formatCurrency(calculateRevenue(lines)) }}
       onSave={(fields) =>
-        runAndClose(saveSale, { id, ...fields }, { message: 'Sale saved', getErrorField })
+        submitCommand(saveSale, { id, ...fields }, { message: 'Sale saved', errorFields })
       }
       headerActions={
         sale && (
           <DeleteAction
             label="Delete sale"
             onPress={() =>
-              runAndClose(removeSale, { id }, { message: 'Sale deleted', canUndo: true })
+              submitCommand(removeSale, { id }, { message: 'Sale deleted', canUndo: true })
             }
           />
         )
@@ -111,7 +115,7 @@ export function SaleEditor({
               if (sale || form.getFieldState('channelLabel').isDirty) return;
               form.setValue(
                 'channelLabel',
-                tables.sales.findLast((earlier) => earlier.channel === channel)?.channelLabel ?? '',
+                tables.outlets.findLast((outlet) => outlet.channel === channel)?.name ?? '',
               );
             }}
           />

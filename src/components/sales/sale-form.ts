@@ -3,8 +3,13 @@ import * as z from 'zod/mini';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { SALE_CHANNELS } from '@/domain';
-import type { NumberSchemas } from '@/forms/number-schemas';
-import { createOptionalTextSchema, dateInputSchema, noteInputSchema } from '@/forms/text-schemas';
+
+import {
+  createOptionalTextSchema,
+  dateInputSchema,
+  noteInputSchema,
+  type NumberSchemas,
+} from '../forms';
 
 export function createSaleSchema(numbers: NumberSchemas) {
   return z.object({

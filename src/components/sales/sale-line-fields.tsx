@@ -1,10 +1,9 @@
 import { useFieldArray, useFormState } from 'react-hook-form';
 
 import { countBatchUnits, getBatchName, getRow, type Batch, type SellableBatch } from '@/domain';
-import { useNumberSchemas } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 
-import { AmountField, DeleteAction, StepperField } from '../editors';
+import { AmountField, DeleteAction, StepperField, useNumberSchemas } from '../forms';
 import { AppText, Card, FieldError, FieldRow, Row, Section, TouchTarget } from '../ui';
 import type { SaleFormApi } from './sale-form';
 import { SellableBatches } from './sellable-batches';

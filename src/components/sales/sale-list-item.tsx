@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { calculateSalesProfit, getBatchName, getRow, type Sale } from '@/domain';
+import { calculateSalesProfit, findRow, getBatchName, getRow, type Sale } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { sumBy } from '@/lib/collections';
-import { CHANNEL_LABELS } from '@/wording/labels';
-import { formatCount, joinCaption } from '@/wording/phrases';
+import { CHANNEL_LABELS } from '@/messages/labels';
+import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { ListItem } from '../ui';
 
@@ -36,7 +36,7 @@ export function SaleListItem({ sale, title }: { sale: Sale; title?: string }) {
             )
           : lineTexts.join('\n')
       }
-      caption={`${joinCaption(CHANNEL_LABELS[sale.channel], sale.channelLabel)}\n${joinCaption(`Cost ${formatCurrency(costOfGoodsSold)}`, fees > 0 && `Fees ${formatCurrency(fees)}`)}`}
+      caption={`${joinCaption(CHANNEL_LABELS[sale.channel], findRow(tables, 'outlets', sale.outletId)?.name)}\n${joinCaption(`Cost ${formatCurrency(costOfGoodsSold)}`, fees > 0 && `Fees ${formatCurrency(fees)}`)}`}
       value={formatCurrency(revenue)}
       onPress={() => router.push(`/sales/${sale.id}`)}
     />

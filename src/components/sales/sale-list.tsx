@@ -11,8 +11,8 @@ import {
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
-import { CHANNEL_LABELS } from '@/wording/labels';
-import { formatCount, formatPeriod, joinCaption } from '@/wording/phrases';
+import { CHANNEL_LABELS } from '@/messages/labels';
+import { formatCount, formatPeriod, joinCaption } from '@/messages/phrases';
 
 import { Banner, createDatedSections, FigureCard, ListScreen } from '../ui';
 import { SaleListItem } from './sale-list-item';

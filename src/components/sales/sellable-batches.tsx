@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getBatchName, type Batch, type SellableBatch } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
 import { filterByQuery } from '@/lib/text-search';
-import { joinCaption } from '@/wording/phrases';
+import { joinCaption } from '@/messages/phrases';
 
 import { AppText, ExpandableGroup, ListItem, SearchBox } from '../ui';
 

@@ -7,7 +7,7 @@ import { useRuntime } from '@/context/runtime';
 import { useAsyncTask } from '@/hooks/use-async-task';
 
 import { useBackupSharing } from '../backup/use-backup-sharing';
-import { EditorScreen, TextInputField } from '../editors';
+import { EditorScreen, TextInputField } from '../forms';
 import { Banner, Button, Card } from '../ui';
 
 const schema = z.object({

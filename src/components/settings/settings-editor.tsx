@@ -4,14 +4,19 @@ import * as z from 'zod/mini';
 
 import { MAX_CURRENCY_SYMBOL_LENGTH } from '@/constants/limits';
 import { CURRENCY_SYMBOL_PATTERN, saveSettings } from '@/domain';
-import type { NumberSchemas } from '@/forms/number-schemas';
-import { createRequiredTextSchema } from '@/forms/text-schemas';
-import { useEditor } from '@/hooks/use-editor';
 import { useTables } from '@/hooks/use-tables';
 import { WEIGHT_DISPLAYS } from '@/lib/units';
-import { listOptions } from '@/wording/labels';
+import { listOptions } from '@/messages/labels';
 
-import { ChoiceField, CountField, EditorScreen, TextInputField } from '../editors';
+import {
+  ChoiceField,
+  CountField,
+  createRequiredTextSchema,
+  EditorScreen,
+  TextInputField,
+  useEditor,
+  type NumberSchemas,
+} from '../forms';
 import { AppText, Card, ItemGroup, ListItem } from '../ui';
 
 function createSchema(numbers: NumberSchemas) {
@@ -27,7 +32,7 @@ function createSchema(numbers: NumberSchemas) {
 
 export function SettingsEditor() {
   const { settings } = useTables();
-  const { form, control, runAndClose } = useEditor(createSchema, {
+  const { form, control, submitCommand } = useEditor(createSchema, {
     ...settings,
     defaultCureDays: String(settings.defaultCureDays),
   });
@@ -35,7 +40,7 @@ export function SettingsEditor() {
     <EditorScreen
       title="Settings"
       form={form}
-      onSave={(fields) => runAndClose(saveSettings, fields, { message: 'Settings saved' })}
+      onSave={(fields) => submitCommand(saveSettings, fields, { message: 'Settings saved' })}
     >
       <Card>
         <TextInputField

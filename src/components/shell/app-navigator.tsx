@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { startLifecycle } from '@/context/lifecycle';
 import { useRuntime } from '@/context/runtime';
-import { createTablesOverride, TablesOverrideContext } from '@/hooks/use-tables';
+import { createTablesOverride, TablesOverrideContext } from '@/context/tables-override';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { useNotificationTaps } from '../reminders/use-notification-taps';

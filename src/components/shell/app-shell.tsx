@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime';
-import { ThemeColorsContext } from '@/hooks/use-theme-colors';
+import { ThemeColorsContext } from '@/context/theme-colors';
 
 import { RecoveryScreen } from '../backup/recovery-screen';
 import { DialogHost } from './dialog-host';

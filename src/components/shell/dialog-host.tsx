@@ -21,8 +21,8 @@ export function DialogHost() {
           {details && (
             <ExpandableGroup
               items={details}
-              renderItem={({ label, ...detail }) => (
-                <ValueRow key={label} title={label} {...detail} />
+              renderItem={({ label, ...detail }, index) => (
+                <ValueRow key={index} title={label} {...detail} />
               )}
             />
           )}

@@ -1,4 +1,4 @@
-import { navigateBack } from '@/hooks/navigation';
+import { navigateBack } from '@/navigation/actions';
 
 import { EmptyView, ScrollScreen } from '../ui';
 

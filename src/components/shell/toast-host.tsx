@@ -24,7 +24,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const isConfirmation = !toast.isError && !toast.onUndo;
+    const isConfirmation = !toast.isError && !toast.actions;
     const timer = setTimeout(
       overlays.hideToast,
       isConfirmation ? TOAST_DURATION_MS / 2 : TOAST_DURATION_MS,
@@ -48,19 +48,19 @@ export function ToastHost() {
             {toast.message}
           </AppText>
         </Row>
-        {toast.onUndo && (
-          <TouchTarget onPress={toast.onUndo}>
+        {toast.actions?.map(({ label, onPress }) => (
+          <TouchTarget key={label} onPress={() => onPress()}>
             <AppText variant="heading" color="page" align="right">
-              Undo
+              {label}
             </AppText>
           </TouchTarget>
-        )}
+        ))}
       </View>
     </KeyboardStickyView>
   );
 }
 
-// Only the Undo button takes touches; the rest pass through to the screen.
+// Only the buttons take touches; the rest pass through to the screen.
 const styles = StyleSheet.create({
   frame: {
     ...CONTENT_FRAME,

@@ -17,14 +17,14 @@ export interface BannerProps {
 
 export function Banner({ message, accent = 'warning', action }: BannerProps) {
   const colors = useThemeColors();
-  const isProblem = accent === 'warning' || accent === 'danger';
+  const isAlert = accent === 'warning' || accent === 'danger';
   return (
     <Row
       align="flex-start"
       gap="sm"
       style={[styles.banner, { backgroundColor: colors[`${accent}Tint`] }]}
     >
-      <Icon name={isProblem ? 'alert-circle' : 'information-circle'} color={accent} />
+      <Icon name={isAlert ? 'alert-circle' : 'information-circle'} color={accent} />
       <Column isFlexible>
         <AppText color={accent} aria-live="polite">
           {message}

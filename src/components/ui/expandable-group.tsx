@@ -11,12 +11,12 @@ export function ExpandableGroup<Item>({
   renderItem,
 }: {
   items: readonly Item[];
-  renderItem(item: Item): ReactElement;
+  renderItem(item: Item, index: number): ReactElement;
 }) {
   const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
   return (
     <>
-      <ItemGroup>{items.slice(0, visibleCount).map((item) => renderItem(item))}</ItemGroup>
+      <ItemGroup>{items.slice(0, visibleCount).map(renderItem)}</ItemGroup>
       {items.length > visibleCount && (
         <Button
           label={`Show more (${items.length - visibleCount})`}

@@ -1,10 +1,9 @@
-import { createContext, use, useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from './app-text';
+import { ErrorViewsContext } from '@/context/error-views';
 
-/** The mounted error views of an editor, which it measures to scroll to the first. */
-export const ErrorViewsContext = createContext<Set<View> | undefined>(undefined);
+import { AppText } from './app-text';
 
 export function FieldError({ message }: { message: string }) {
   const errorViews = use(ErrorViewsContext);

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_FRAME, SPACING } from '@/constants/theme';
-import { navigateBack } from '@/hooks/navigation';
 import { useThemeColors } from '@/hooks/use-theme-colors';
+import { navigateBack } from '@/navigation/actions';
 
 import { AppText } from './app-text';
 import { IconAction } from './icon-action';

@@ -6,15 +6,15 @@ import {
   type IsoDate,
   type Period,
 } from '@/lib/calendar';
-import { sortByKey } from '@/lib/collections';
 import { serializeCsv, type CsvCell } from '@/lib/csv';
 import { getNextOccurrence } from '@/lib/recurrence';
 
-import { listWriteOffs } from '../batches/queries';
-import { allocateSaleFees } from '../profit/breakdown';
-import { getReminderSeries } from '../reminders/schedule';
-import type { Reminder } from '../reminders/schema';
-import type { RecordTables } from '../tables';
+import { sortInLedgerOrder } from '../ledger/stock-history';
+import { listWriteOffs } from '../queries/batches';
+import { getReminderSeries } from '../queries/reminders';
+import { allocateSaleFees } from '../reports/breakdown';
+import type { Reminder } from '../schemas/reminder';
+import type { RecordTables } from '../schemas/tables';
 import * as records from './csv-records';
 
 export const EXPORT_NAMES = [
@@ -52,14 +52,14 @@ function listCsvRecords(
   period: Period,
 ): Record<string, CsvCell>[] {
   const selectDated = <Row extends { date: IsoDate }>(rows: readonly Row[]) =>
-    sortByKey(filterByPeriod(rows, period), (row) => row.date);
+    sortInLedgerOrder(filterByPeriod(rows, period));
   switch (exportName) {
     case 'sales':
       return selectDated(tables.sales)
         .flatMap(allocateSaleFees)
         .map((row) => records.createSaleLineRecord(tables, row));
     case 'expenses':
-      return selectDated(tables.expenses).map(records.createExpenseRecord);
+      return selectDated(tables.expenses).map((row) => records.createExpenseRecord(tables, row));
     case 'batches':
       return tables.batches
         .filter((batch) => isInPeriod(batch.pourDate, period))
@@ -71,9 +71,7 @@ function listCsvRecords(
     case 'materials':
       return tables.materials.map(records.createMaterialRecord);
     case 'movements':
-      return filterByPeriod(tables.movements, period).map((row) =>
-        records.createMovementRecord(tables, row),
-      );
+      return records.createMovementRecords(tables, selectDated(tables.movements));
     case 'recipes':
       return tables.recipes.map((row) => records.createRecipeRecord(tables, row));
     case 'recipe_components':

@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useMemo, useRef } from 'react';
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import * as z from 'zod/mini';
+
+import { useRuntime } from '@/context/runtime';
+import type { Command, DomainErrorCode, DomainErrorParameters, TableChange } from '@/domain';
+import { useCommand, type CommandOptions } from '@/hooks/use-command';
+import { useOrderQuestion } from '@/hooks/use-order-question';
+import { describeError } from '@/messages/error-messages';
+import { navigateBack } from '@/navigation/actions';
+
+import type { NumberSchemas } from './number-schemas';
+import { useNumberSchemas } from './use-number-schemas';
+
+type ErrorField<Input extends FieldValues> = FieldPath<Input> | `root.${string}`;
+
+interface CloseOptions<Input extends FieldValues> extends CommandOptions {
+  /** The field under which each error is shown. Other errors appear in a toast. */
+  errorFields?: {
+    [Code in DomainErrorCode]?:
+      ErrorField<Input> | ((parameters: DomainErrorParameters) => ErrorField<Input>);
+  };
+  navigate?(): void;
+}
+
+/** Binds a form to its schema, asks before discarding changes, and closes after one command. */
+export function useEditor<Input extends FieldValues, Output extends FieldValues, Shape>(
+  createSchema: (numberSchemas: NumberSchemas) => z.ZodMiniType<Output, Input> & { shape: Shape },
+  defaultValues: NoInfer<Input>,
+) {
+  const { overlays } = useRuntime();
+  const navigation = useNavigation();
+  const runCommand = useCommand();
+  const askLedgerOrder = useOrderQuestion();
+  const numberSchemas = useNumberSchemas();
+  const schema = useMemo(() => createSchema(numberSchemas), [createSchema, numberSchemas]);
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: defaultValues as DefaultValues<Input>,
+    shouldFocusError: false,
+  });
+  const isClosed = useRef(false);
+
+  useWatch({ control: form.control });
+  const values = form.getValues();
+
+  // An error can have its cause in another field, so any change validates the fields that show one.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type, errors = {} }) => {
+          const names = Object.keys(errors) as FieldPath<Input>[];
+          if (type === 'change' && names.length > 0) void form.trigger(names);
+        },
+      }),
+    [form],
+  );
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    const canLeave =
+      isClosed.current ||
+      (await overlays.showDialog({
+        title: 'Discard your changes?',
+        actions: [{ label: 'Discard', value: 'discard', variant: 'danger' }],
+        dismissLabel: 'Keep editing',
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  /** On failure the editor stays open with its values. */
+  function submitCommand<CommandInput>(
+    command: Command<CommandInput>,
+    input: NoInfer<CommandInput>,
+    { errorFields, navigate = navigateBack, ...options }: CloseOptions<Input> = {},
+  ): TableChange | undefined {
+    if (isClosed.current) return undefined;
+    const change = runCommand(command, input, {
+      closesScreen: true,
+      onError(error) {
+        const selector = errorFields?.[error.code];
+        const field = typeof selector === 'function' ? selector(error.parameters) : selector;
+        if (field) form.setError(field, { message: describeError(error) });
+        return Boolean(field);
+      },
+      ...options,
+    });
+    if (change) {
+      isClosed.current = true;
+      Keyboard.dismiss();
+      navigate();
+    }
+    return change;
+  }
+
+  /** For a command that records stock movements: first asks what came first, where that is open. */
+  async function submitStockCommand<CommandInput>(
+    command: Command<CommandInput>,
+    input: NoInfer<CommandInput>,
+    options?: CloseOptions<Input>,
+  ): Promise<TableChange | undefined> {
+    const orderedCommand = isClosed.current ? undefined : await askLedgerOrder(command, input);
+    return orderedCommand && submitCommand(orderedCommand, input, options);
+  }
+
+  return { form, control: form.control, schema, values, submitCommand, submitStockCommand };
+}

@@ -1,0 +1,101 @@
+import { RANGES } from '@/constants/limits';
+import { toIsoDate, type IsoDate } from '@/lib/calendar';
+import type { MinorUnits } from '@/lib/decimal';
+
+import { listBatchUses } from '../ledger/batch-cost';
+import { countSoldUnits } from '../ledger/batch-units';
+import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
+import { getLatestTime } from '../queries/reminders';
+import type { Batch } from '../schemas/batch';
+import { DomainError } from '../schemas/errors';
+import type { BatchMovement } from '../schemas/movement';
+import { findRow, getRow, trimOptionalText, upsertRow } from '../schemas/rows';
+import { assertIntegerInRange } from './assertions';
+import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
+import { defineCommand, type Command } from './command';
+import { endCureReminders } from './cure-reminders';
+import { replaceMovements } from './movement-rows';
+
+interface OpeningStockInput {
+  id: string;
+  recipeId: string;
+  count: number;
+  unitCost: MinorUnits;
+  date: IsoDate;
+}
+
+/** Records candles made before the app was in use. No material stock changes. */
+export const saveOpeningStockBatch = defineCommand<OpeningStockInput>(
+  (tables, { id, recipeId, count, unitCost, date }, context) => {
+    const existing = findRow(tables, 'batches', id);
+    if (existing && !getProducedBatch(tables, id).isOpeningStock) assertBatchStatus(existing, []);
+    assertProductionAllowed(tables, existing, { count, date }, context);
+    assertIntegerInRange('unitCost', unitCost, RANGES.amount);
+    return upsertRow(tables, 'batches', {
+      id,
+      batchNumber: getNextBatchNumber(tables),
+      cureDays: 0,
+      unitsRemaining: 0,
+      writeOffs: [],
+      ...existing,
+      status: 'cured',
+      isOpeningStock: true,
+      recipeId: getRow(tables, 'recipes', recipeId).id,
+      plannedCount: count,
+      actualCount: count,
+      wasteG: 0,
+      pourDate: date,
+      curedDate: date,
+      unitCost,
+      totalCost: count * unitCost,
+    });
+  },
+);
+
+/** A sold-out batch keeps its status and gains only `curedDate`. */
+export const markBatchCured = defineCommand<{ id: string; date?: IsoDate }>(
+  (tables, { id, date }, context) => {
+    const batch = getProducedBatch(tables, id);
+    const curedDate = batch.curedDate ?? date ?? toIsoDate(context.now);
+    return endCureReminders(upsertRow(tables, 'batches', { ...batch, curedDate }), id);
+  },
+);
+
+export const cancelBatch = defineCommand<{ id: string }>((tables, { id }, context) => {
+  const batch = getRow(tables, 'batches', id);
+  const soldCount = countSoldUnits(batch);
+  if (soldCount > 0) {
+    throw new DomainError('batch_has_sales', 'A batch with sales cannot be cancelled', {
+      id,
+      soldCount,
+    });
+  }
+  assertBatchStatus(batch, ['planned', 'poured', 'cured']);
+  const next = endCureReminders(
+    upsertRow(tables, 'batches', {
+      ...batch,
+      status: 'cancelled',
+      unitsRemaining: 0,
+      writeOffs: [],
+    }),
+    id,
+  );
+  const reversals = listBatchUses(tables, id).map((use): BatchMovement => ({
+    ...use,
+    id: context.generateId(),
+    type: 'batch_reversal',
+    quantity: Math.abs(use.quantity),
+    date: getLatestTime(toIsoDate(context.now), use.date),
+  }));
+  return reversals.length === 0 ? next : replaceMovements(next, [], reversals);
+});
+
+export const saveBatchReview: Command<Pick<Batch, 'id' | 'rating' | 'resultNotes'>> = (
+  tables,
+  { id, rating, resultNotes },
+) =>
+  upsertRow(tables, 'batches', {
+    ...getRow(tables, 'batches', id),
+    rating,
+    resultNotes: trimOptionalText(resultNotes),
+  });

@@ -1,0 +1,179 @@
+import { RANGES } from '@/constants/limits';
+import { countDaysBetween, type IsoDate } from '@/lib/calendar';
+import { roundQuantity } from '@/lib/decimal';
+import type { Grams } from '@/lib/units';
+
+import { listBatchUses } from '../ledger/batch-cost';
+import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
+import { lacksFragrance } from '../queries/costing';
+import { listDensities, type MaterialNeed } from '../queries/needs';
+import {
+  calculateFormulaLines,
+  calculatePourLines,
+  diffLines,
+  substituteMaterials,
+  sumMaterialQuantity,
+} from '../queries/pour-lines';
+import { isProduced, type Batch, type PourChanges, type RecipeSnapshot } from '../schemas/batch';
+import { DomainError } from '../schemas/errors';
+import type { BatchMovement } from '../schemas/movement';
+import { listFormulaMaterialIds } from '../schemas/recipe';
+import { findRow, getRow, upsertRow } from '../schemas/rows';
+import type { RecordTables, Tables } from '../schemas/tables';
+import { assertInRange, assertLineCount, assertWholeVessels } from './assertions';
+import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
+import { defineCommand, type Command, type CommandContext } from './command';
+import { shiftCureReminders } from './cure-reminders';
+import { replaceMovements } from './movement-rows';
+import { assertFormulaUnits } from './recipes';
+
+type PlanInput = Pick<Batch, 'id' | 'recipeId' | 'plannedCount' | 'pourDate' | 'cureDays'>;
+
+export interface PourInput {
+  id: string;
+  actualCount: number;
+  wasteG: Grams;
+  pourDate: IsoDate;
+  cureDays?: number;
+  /** Replaces the changes that the batch holds. */
+  changes?: PourChanges;
+  /** All lines, in stock units. Those that differ from the formula become its overrides. */
+  uses?: readonly MaterialNeed[];
+}
+
+type PourBasis = Omit<RecipeSnapshot, 'rates' | 'isFragranceMissing'>;
+
+function createPourBasis(tables: RecordTables, recipeId: string): PourBasis {
+  return {
+    ...getRow(tables, 'recipes', recipeId),
+    substitutions: [],
+    overrides: [],
+    densities: [],
+  };
+}
+
+/** Applies the maker's changes. Stored densities stay, and other materials take today's. */
+function applyPourChanges(
+  tables: RecordTables,
+  basis: PourBasis,
+  { actualCount, wasteG, changes, uses }: PourInput,
+): PourBasis {
+  const { substitutions, overrides } = changes ?? basis;
+  const materialIds = [
+    ...listFormulaMaterialIds(basis),
+    ...substitutions.map(({ substituteId }) => substituteId),
+  ];
+  const densities = listDensities(tables, materialIds).map(
+    (current) =>
+      basis.densities.find(({ materialId }) => materialId === current.materialId) ?? current,
+  );
+  const pour = { ...basis, substitutions, overrides, densities };
+  assertFormulaUnits(tables, substituteMaterials(basis, substitutions));
+  assertLineCount((uses ?? overrides).length);
+  for (const { quantity } of uses ?? overrides)
+    assertInRange('quantity', quantity, RANGES.quantity);
+  pour.overrides = uses
+    ? diffLines(calculateFormulaLines(pour, actualCount, wasteG), uses)
+    : overrides.map((line) => ({ ...line, quantity: roundQuantity(line.quantity) }));
+  for (const { materialId, quantity } of pour.overrides) {
+    assertWholeVessels(
+      getRow(tables, 'materials', materialId),
+      quantity,
+      sumMaterialQuantity(basis.overrides, materialId),
+    );
+  }
+  return pour;
+}
+
+/** Writes every line as a new row, so that the rebuild prices each at its position. */
+function recordPour(
+  tables: Tables,
+  batch: Batch,
+  basis: PourBasis,
+  input: PourInput,
+  context: CommandContext,
+): Tables {
+  const { actualCount, wasteG, pourDate, cureDays = batch.cureDays } = input;
+  assertProductionAllowed(tables, batch, { count: actualCount, date: pourDate }, context);
+  assertInRange('wasteG', wasteG, RANGES.quantity);
+  const pour = applyPourChanges(tables, basis, input);
+  const lines = calculatePourLines(pour, actualCount, wasteG);
+  if (lines.length === 0)
+    throw new DomainError('empty_pour', 'A pour requires a line', { id: batch.id });
+
+  const storedUses = isProduced(batch) ? listBatchUses(tables, batch.id) : [];
+  const uses = lines.map(({ materialId, quantity }): BatchMovement => ({
+    id: storedUses.find((use) => use.materialId === materialId)?.id ?? context.generateId(),
+    materialId,
+    type: 'batch_use',
+    quantity: 0 - quantity,
+    batchId: batch.id,
+    date: pourDate,
+  }));
+  const hasOil = lines.some(
+    ({ materialId }) => getRow(tables, 'materials', materialId).category === 'fragrance',
+  );
+  const next = upsertRow(tables, 'batches', {
+    ...batch,
+    status: 'poured',
+    actualCount,
+    wasteG,
+    pourDate,
+    cureDays,
+    totalCost: 0,
+    unitCost: 0,
+    recipeSnapshot: {
+      ...pour,
+      rates: lines.map(({ materialId }) => ({ materialId })),
+      isFragranceMissing: lacksFragrance(pour) && !hasOil,
+    },
+  });
+  return replaceMovements(next, storedUses, uses);
+}
+
+export const planBatch: Command<PlanInput> = (tables, input) => {
+  const existing = findRow(tables, 'batches', input.id);
+  if (existing) assertBatchStatus(existing, ['planned']);
+  return upsertRow(tables, 'batches', {
+    ...existing,
+    ...input,
+    recipeId: getRow(tables, 'recipes', input.recipeId).id,
+    batchNumber: existing?.batchNumber ?? getNextBatchNumber(tables),
+    status: 'planned',
+    unitsRemaining: 0,
+    writeOffs: [],
+  });
+};
+
+/** Deducts stock, which may go negative. */
+export const pourBatch = defineCommand<PourInput>((tables, input, context) => {
+  const batch = getRow(tables, 'batches', input.id);
+  assertBatchStatus(batch, ['planned']);
+  return recordPour(tables, batch, createPourBasis(tables, batch.recipeId), input, context);
+});
+
+export const planAndPourBatch: Command<PlanInput> = (tables, input, context) => {
+  const { id, plannedCount, pourDate } = input;
+  return pourBatch(
+    planBatch(tables, input, context),
+    { id, actualCount: plannedCount, wasteG: 0, pourDate },
+    context,
+  );
+};
+
+/** Works from the formula stored with the batch, unless `usesCurrentRecipe` is set. */
+export const correctPour = defineCommand<PourInput & { usesCurrentRecipe?: boolean }>(
+  (tables, input, context) => {
+    const batch = getProducedBatch(tables, input.id);
+    if (!batch.recipeSnapshot) {
+      throw new DomainError('invalid_batch_status', 'Batch has no recipeSnapshot', {
+        id: batch.id,
+      });
+    }
+    const basis = input.usesCurrentRecipe
+      ? createPourBasis(tables, batch.recipeId)
+      : batch.recipeSnapshot;
+    const next = recordPour(tables, batch, basis, input, context);
+    return shiftCureReminders(next, batch.id, countDaysBetween(batch.pourDate, input.pourDate));
+  },
+);

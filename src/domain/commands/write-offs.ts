@@ -1,0 +1,33 @@
+import { upsertById } from '@/lib/collections';
+
+import { getProducedBatch } from '../queries/batches';
+import { writeOffSchema, type WriteOff } from '../schemas/batch';
+import { parseRow, upsertRow } from '../schemas/rows';
+import { assertNotBeforePour, assertNotFutureDate } from './assertions';
+import { assertUnitsAvailable } from './batch-assertions';
+import { defineCommand } from './command';
+
+export const saveWriteOff = defineCommand<WriteOff & { batchId: string }>(
+  (tables, input, context) => {
+    const writeOff = parseRow(writeOffSchema, input);
+    const batch = getProducedBatch(tables, input.batchId);
+    const stored = batch.writeOffs.find(({ id }) => id === writeOff.id);
+    assertNotFutureDate(writeOff.date, stored?.date, context);
+    assertNotBeforePour(writeOff.date, stored?.date, batch);
+    assertUnitsAvailable(batch, writeOff.quantity, stored?.quantity ?? 0);
+    return upsertRow(tables, 'batches', {
+      ...batch,
+      writeOffs: upsertById(batch.writeOffs, writeOff),
+    });
+  },
+);
+
+export const removeWriteOff = defineCommand<{ id: string; batchId: string }>(
+  (tables, { id, batchId }) => {
+    const batch = getProducedBatch(tables, batchId);
+    return upsertRow(tables, 'batches', {
+      ...batch,
+      writeOffs: batch.writeOffs.filter((writeOff) => writeOff.id !== id),
+    });
+  },
+);

@@ -1,0 +1,66 @@
+import { countDaysBetween, shiftDate, type IsoDate } from '@/lib/calendar';
+import type { MinorUnits } from '@/lib/decimal';
+
+import { isProduced, type Batch, type ProducedBatch } from '../schemas/batch';
+import { DomainError } from '../schemas/errors';
+import { getRow } from '../schemas/rows';
+import type { RecordTables } from '../schemas/tables';
+
+export function getBatchName(tables: RecordTables, batch: Batch): string {
+  return `${getRow(tables, 'recipes', batch.recipeId).name} #${batch.batchNumber}`;
+}
+
+export function getNextBatchNumber(tables: RecordTables): number {
+  return tables.batches.reduce((highest, batch) => Math.max(highest, batch.batchNumber), 0) + 1;
+}
+
+export function getCureDate(batch: Batch): IsoDate {
+  return shiftDate(batch.pourDate, batch.cureDays, 'day');
+}
+
+export function getCureProgress(batch: Batch, today: IsoDate) {
+  const remainingDays = Math.max(countDaysBetween(today, getCureDate(batch)), 0);
+  return {
+    remainingDays,
+    ratio: remainingDays === 0 ? 1 : Math.max(1 - remainingDays / batch.cureDays, 0),
+  };
+}
+
+/** Throws for a planned or cancelled batch. */
+export function getProducedBatch(tables: RecordTables, id: string): ProducedBatch {
+  const batch = getRow(tables, 'batches', id);
+  if (isProduced(batch)) return batch;
+  throw new DomainError('invalid_batch_status', 'Batch is not produced', {
+    id,
+    status: batch.status,
+  });
+}
+
+/** Returns the count that was made, or else the one that was planned. */
+export function getBatchSize(batch: Batch): number {
+  return (batch.status === 'planned' ? undefined : batch.actualCount) ?? batch.plannedCount;
+}
+
+/** False for candles that were entered without a pour, whose count and cure days describe none. */
+export function isPourOrPlan(batch: Batch): boolean {
+  return (
+    batch.status === 'planned' ||
+    batch.actualCount === undefined ||
+    batch.recipeSnapshot !== undefined
+  );
+}
+
+/** Values `unitCount` candles at the batch's stored unit cost. */
+export function calculateUnitsCost(batch: ProducedBatch, unitCount: number): MinorUnits {
+  return unitCount * batch.unitCost;
+}
+
+export function listWriteOffs(tables: RecordTables) {
+  return tables.batches.filter(isProduced).flatMap((batch) =>
+    batch.writeOffs.map((writeOff) => ({
+      ...writeOff,
+      batch,
+      cost: calculateUnitsCost(batch, writeOff.quantity),
+    })),
+  );
+}
