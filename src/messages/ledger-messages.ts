@@ -2,11 +2,13 @@ import {
   findRow,
   getBatchName,
   getRow,
+  listAbsorbingCounts,
   type CostChange,
   type OrderConflict,
   type RecordTables,
   type StockChange,
   type StockMovement,
+  type Tables,
 } from '@/domain';
 import { formatDate } from '@/lib/calendar';
 import { sortByKey } from '@/lib/collections';
@@ -50,12 +52,18 @@ export function describeStockChanges(
   });
 }
 
-export function describeAbsorbingCount(
-  tables: RecordTables,
-  { type, materialId, date }: StockMovement,
-): string {
-  const { name } = getRow(tables, 'materials', materialId);
-  return `Your ${type === 'count' ? 'count' : 'opening stock'} of ${name} on ${formatDate(date)} comes after this, so its amount on hand won’t change.`;
+/** Says which later counts keep the previewed change from reaching today's stock, if any. */
+export function describeAbsorbingCounts(
+  previous: Tables,
+  next: Tables | undefined,
+): string | undefined {
+  const [count, ...others] = next ? listAbsorbingCounts({ previous, next }) : [];
+  if (!count) return undefined;
+  const { name } = getRow(previous, 'materials', count.materialId);
+  const text = `Your ${count.type === 'count' ? 'count' : 'opening stock'} of ${name} on ${formatDate(count.date)} comes after this, so its amount on hand won’t change.`;
+  return others.length > 0
+    ? `${text} The same goes for ${formatCount(others.length, 'other material')}.`
+    : text;
 }
 
 const RECORD_NOUNS: Partial<Record<StockMovement['type'], string>> = {

@@ -14,6 +14,7 @@ import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
+import { describeAbsorbingCounts } from '@/messages/ledger-messages';
 
 import {
   CountField,
@@ -24,7 +25,6 @@ import {
   useEditor,
   type NumberSchemas,
 } from '../forms';
-import { AbsorbingCountNotice } from '../inventory/absorbing-count-notice';
 import { ProductionLimitRow } from '../recipes/production-limit-row';
 import { RecipePickerField } from '../recipes/recipe-picker-field';
 import { Button, Card, FieldRow, ItemGroup, ValueRow } from '../ui';
@@ -102,6 +102,7 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
     <EditorScreen
       title={batch ? 'Edit batch' : 'New batch'}
       form={form}
+      notice={describeAbsorbingCounts(tables, pouredTables)}
       saveLabel="Save and mark poured"
       onSave={savePour}
       secondaryButton={
@@ -134,7 +135,6 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
         </FieldRow>
         <DateField control={control} name="pourDate" label="Pour date" />
       </Card>
-      <AbsorbingCountNotice previewTables={pouredTables} />
       {preview && (
         <>
           <NeedsList title="Materials needed" preview={preview} />

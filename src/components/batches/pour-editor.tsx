@@ -18,6 +18,7 @@ import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
+import { describeAbsorbingCounts } from '@/messages/ledger-messages';
 
 import {
   CountField,
@@ -29,7 +30,6 @@ import {
   useEditor,
   type NumberSchemas,
 } from '../forms';
-import { AbsorbingCountNotice } from '../inventory/absorbing-count-notice';
 import { Banner, Card } from '../ui';
 import { NeedsList } from './needs-list';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
@@ -82,6 +82,7 @@ export function PourEditor({ batch }: { batch: Batch }) {
       title={isCorrection ? 'Correct pour' : 'Record the pour'}
       subtitle={getBatchName(tables, batch)}
       form={form}
+      notice={describeAbsorbingCounts(tables, previewTables)}
       saveLabel={isCorrection ? 'Save' : 'Mark poured'}
       summary={{
         label: findCostOmissions(poured?.recipeSnapshot)
@@ -101,7 +102,6 @@ export function PourEditor({ batch }: { batch: Batch }) {
         />
         <DateField control={control} name="pourDate" label="Pour date" />
       </Card>
-      <AbsorbingCountNotice previewTables={previewTables} />
       {isCorrection && (
         <Banner
           accent="primary"

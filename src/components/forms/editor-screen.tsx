@@ -29,6 +29,8 @@ interface EditorScreenProps<Input extends FieldValues, Output> extends Omit<Scre
   saveVariant?: 'danger';
   /** The live total beside the save button. An absent `value` is shown as a dash. */
   summary?: { label: string; value: string | undefined };
+  /** Something to know before saving, kept in view above the save button. */
+  notice?: string;
   secondaryButton?: ReactNode;
 }
 
@@ -51,6 +53,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   saveLabel = 'Save',
   saveVariant,
   summary,
+  notice,
   secondaryButton,
   children,
   ...screenProps
@@ -59,6 +62,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
+  const [footerHeight, setFooterHeight] = useState(ACTION_BAR_HEIGHT);
   const { submitCount } = useFormState({ control: form.control });
 
   useEffect(() => {
@@ -74,8 +78,11 @@ export function EditorScreen<Input extends FieldValues, Output>({
   }, [submitCount, errorViews]);
 
   const footer = (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <ActionBar>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
+    >
+      <ActionBar notice={notice ? { accent: 'primary', message: notice } : undefined}>
         {summary && (
           <Column accessible style={{ flexGrow: 1, flexShrink: 1 }}>
             <AppText variant="caption">{summary.label}</AppText>
@@ -100,7 +107,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
     <Screen {...screenProps} footer={footer}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={ACTION_BAR_HEIGHT + SPACING.xxl}
+        bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false}>

@@ -14,7 +14,9 @@ import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
+import { useTables } from '@/hooks/use-tables';
 import { ADJUSTMENT_REASON_LABELS, listOptions } from '@/messages/labels';
+import { describeAbsorbingCounts } from '@/messages/ledger-messages';
 
 import {
   ChoiceField,
@@ -27,7 +29,6 @@ import {
   type NumberSchemas,
 } from '../forms';
 import { Card } from '../ui';
-import { AbsorbingCountNotice } from './absorbing-count-notice';
 import { useMaterialUnit } from './use-material-unit';
 
 const MODE_OPTIONS = listOptions({ count: 'Set counted amount', remove: 'Remove', add: 'Add' });
@@ -88,6 +89,7 @@ export function AdjustmentEditor({
   material: Material;
   adjustment?: StockCorrection;
 }) {
+  const tables = useTables();
   const formatter = useFormatter();
   const { createInput } = useMaterialUnit('stock');
   const initialValues = getInitialValues(adjustment);
@@ -109,6 +111,7 @@ export function AdjustmentEditor({
       title={adjustment ? 'Edit adjustment' : 'Adjust stock'}
       subtitle={material.name}
       form={form}
+      notice={describeAbsorbingCounts(tables, previewTables)}
       summary={{
         label: 'On hand after',
         value:
@@ -165,7 +168,6 @@ export function AdjustmentEditor({
         )}
         <DateField control={control} name="date" label="Date" />
       </Card>
-      <AbsorbingCountNotice previewTables={previewTables} />
     </EditorScreen>
   );
 }

@@ -10,6 +10,8 @@ import {
 } from '@/domain';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useTables } from '@/hooks/use-tables';
+import { describeAbsorbingCounts } from '@/messages/ledger-messages';
 
 import {
   AmountField,
@@ -23,7 +25,6 @@ import {
   type NumberSchemas,
 } from '../forms';
 import { Card, TextButton } from '../ui';
-import { AbsorbingCountNotice } from './absorbing-count-notice';
 
 function createSchema(numbers: NumberSchemas) {
   return z.object({
@@ -40,6 +41,7 @@ export function OpeningStockEditor({
   material: Material;
   openingStock: OpeningStock;
 }) {
+  const tables = useTables();
   const formatter = useFormatter();
   const { form, control, schema, values, submitCommand } = useEditor(createSchema, {
     quantity: createQuantityInput(
@@ -71,6 +73,7 @@ export function OpeningStockEditor({
       title="Opening stock"
       subtitle={material.name}
       form={form}
+      notice={describeAbsorbingCounts(tables, previewTables)}
       summary={{
         label: 'On hand after',
         value: previewed && formatter.formatInUnit(previewed.onHand, previewed.displayUnit),
@@ -98,7 +101,6 @@ export function OpeningStockEditor({
           hint="Stock and its cost start again from this amount on this date."
         />
       </Card>
-      <AbsorbingCountNotice previewTables={previewTables} />
       <TextButton
         label="Save as a purchase instead"
         onPress={form.handleSubmit(submitFields(saveAsPurchase, 'Saved as a purchase'))}

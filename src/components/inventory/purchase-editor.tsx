@@ -18,6 +18,7 @@ import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
+import { describeAbsorbingCounts } from '@/messages/ledger-messages';
 
 import {
   AmountField,
@@ -29,7 +30,6 @@ import {
   useEditor,
 } from '../forms';
 import { Button, Card, FieldRow, TextButton } from '../ui';
-import { AbsorbingCountNotice } from './absorbing-count-notice';
 import { MaterialPickerField } from './material-picker-field';
 import { createPurchaseSchema } from './purchase-form';
 import { PurchasePreview } from './purchase-preview';
@@ -107,6 +107,7 @@ export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorPro
     <EditorScreen
       title={order ? 'Edit purchase' : 'Add purchase'}
       form={form}
+      notice={describeAbsorbingCounts(tables, previewTables)}
       summary={{
         label: 'Total paid',
         value: parsed && formatter.formatCurrency(calculateOrderTotal(parsed)),
@@ -176,7 +177,6 @@ export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorPro
         />
         <DateField control={control} name="date" label="Date" />
       </Card>
-      <AbsorbingCountNotice previewTables={previewTables} />
       {openedLine &&
         canBecomeOpeningStock(tables, openedLine) &&
         values.lines.some((line) => line.id === openedLine.id) && (

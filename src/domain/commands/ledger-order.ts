@@ -29,7 +29,7 @@ function reverseConflict(tables: Tables, { kind, earlier, later }: OrderConflict
   );
 }
 
-export const reverseOrderConflicts = defineCommand<readonly OrderConflict[]>((tables, conflicts) =>
+const reverseOrderConflicts = defineCommand<readonly OrderConflict[]>((tables, conflicts) =>
   conflicts.reduce(reverseConflict, tables),
 );
 
