@@ -21,8 +21,16 @@ function checkConfiguration() {
   );
   assert.deepEqual(ios.entitlements, {});
   assert.equal(ios.infoPlist.UIBackgroundModes, undefined);
+  assert.ok(
+    ios.infoPlist.UIApplicationSceneManifest,
+    'Info.plist lacks UIApplicationSceneManifest',
+  );
   assert.equal(config.android.googleServicesFile, undefined);
   assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+  assert.deepEqual(
+    manifest.application[0].activity.map(({ $ }) => [$['android:name'], $['android:launchMode']]),
+    [['.MainActivity', 'singleTop']],
+  );
 
   // Introspection omits permissions from library manifests. INTERNET is removed in release builds.
   const listPermissions = (isRemoved) =>
@@ -39,6 +47,14 @@ function checkConfiguration() {
   ]) {
     assert.ok(listPermissions(true).includes(name), `Permission is not blocked (name=${name})`);
   }
+}
+
+function checkMinimumVersion(packageName, minimumVersion) {
+  const { version } = readJson(`node_modules/${packageName}/package.json`);
+  assert.ok(
+    version.localeCompare(minimumVersion, 'en', { numeric: true }) >= 0,
+    `${packageName} is outdated (version=${version}, minimumVersion=${minimumVersion})`,
+  );
 }
 
 function checkAutolinking(platform) {
@@ -71,6 +87,7 @@ function checkBundle(platform) {
 }
 
 checkConfiguration();
+checkMinimumVersion('react-native-keyboard-controller', '1.21.12');
 ['apple', 'android'].forEach(checkAutolinking);
 ['ios', 'android'].forEach(checkBundle);
 console.log('Native configuration, autolinking and bundle contents are as expected.');
