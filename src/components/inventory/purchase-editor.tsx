@@ -52,6 +52,7 @@ export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorPro
   const id = useRecordId(order?.id);
   const firstLineId = useRecordId();
   const { materialId = '', quantity } = prefill ?? {};
+  const focusedLineId = materialId ? firstLineId : undefined;
   const { form, control, schema, values, submitCommand, submitStockCommand } = useEditor(
     createPurchaseSchema,
     {
@@ -153,11 +154,20 @@ export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorPro
               control={control}
               name={`lines.${index}.quantity`}
               label="Quantity"
-              autoFocus={index === 0 && prefill?.materialId !== undefined}
+              autoFocus={field.id === focusedLineId}
             />
-            <AmountField control={control} name={`lines.${index}.totalCost`} label="Total cost" />
+            <AmountField
+              control={control}
+              name={`lines.${index}.totalCost`}
+              label="Total cost"
+              autoFocus={field.id === focusedLineId && quantity !== undefined}
+            />
           </FieldRow>
-          {previewTables && <PurchasePreview tables={previewTables} movementId={field.id} />}
+          <PurchasePreview
+            tables={previewTables}
+            movementId={field.id}
+            unit={(values.lines[index] ?? field).quantity.unit}
+          />
         </Card>
       ))}
       <Button

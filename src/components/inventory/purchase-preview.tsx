@@ -1,29 +1,42 @@
-import { calculatePurchaseUnitCost, findRow, getRow, type Tables } from '@/domain';
+import { calculatePurchaseUnitCost, findRow, type Tables } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
+import type { InputUnit } from '@/lib/units';
 
 import { ItemGroup, ValueRow } from '../ui';
 
-/** Shows the effect of the purchase `movementId` in the previewed `tables`. */
-export function PurchasePreview({ tables, movementId }: { tables: Tables; movementId: string }) {
+interface PurchasePreviewProps {
+  /** The previewed tables; absent while the form is incomplete. */
+  tables: Tables | undefined;
+  movementId: string;
+  unit: InputUnit;
+}
+
+const PLACEHOLDER = '–';
+const BLANK_LINE = '\u00a0';
+
+/** Shows the effect of the purchase `movementId`. Placeholders keep the fields below it in position. */
+export function PurchasePreview({ tables, movementId, unit }: PurchasePreviewProps) {
   const { formatCurrency, formatInUnit, formatUnitCost, formatBulkCost } = useFormatter();
-  const purchase = findRow(tables, 'movements', movementId);
-  if (purchase?.type !== 'purchase') return null;
-  const { displayUnit, avgUnitCost, onHand } = getRow(tables, 'materials', purchase.materialId);
-  const unitCost = calculatePurchaseUnitCost(purchase);
+  const movement = tables && findRow(tables, 'movements', movementId);
+  const purchase = movement?.type === 'purchase' ? movement : undefined;
+  const material = tables && findRow(tables, 'materials', purchase?.materialId);
+  const unitCost = purchase ? calculatePurchaseUnitCost(purchase) : 0;
+  const bulkCost = formatBulkCost(unitCost, unit);
   return (
     <ItemGroup>
-      {purchase.shippingShare > 0 && (
-        <ValueRow title="With shipping and tax" value={formatCurrency(purchase.totalCost)} />
-      )}
+      <ValueRow
+        title="With shipping and tax"
+        value={purchase ? formatCurrency(purchase.totalCost) : PLACEHOLDER}
+      />
       <ValueRow
         title="Unit cost"
-        value={formatUnitCost(unitCost, displayUnit)}
-        valueCaption={formatBulkCost(unitCost, displayUnit)}
+        value={purchase ? formatUnitCost(unitCost, unit) : PLACEHOLDER}
+        valueCaption={bulkCost && (purchase ? bulkCost : BLANK_LINE)}
       />
       <ValueRow
         title="New average"
-        value={formatUnitCost(avgUnitCost, displayUnit)}
-        valueCaption={`${formatInUnit(onHand, displayUnit)} on hand`}
+        value={material ? formatUnitCost(material.avgUnitCost, unit) : PLACEHOLDER}
+        valueCaption={`${material ? formatInUnit(material.onHand, unit) : PLACEHOLDER} on hand`}
       />
     </ItemGroup>
   );

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { INPUT_FONT, SIZES, SPACING } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme-colors';
@@ -12,17 +12,38 @@ export interface TextBoxProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextBox({ hasError, leading, trailing, ...inputProps }: TextBoxProps) {
+export function TextBox({
+  hasError,
+  leading,
+  trailing,
+  autoFocus,
+  selectTextOnFocus,
+  ...inputProps
+}: TextBoxProps) {
   const colors = useThemeColors();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const selectionLength = selectTextOnFocus ? inputProps.value?.length : undefined;
+  // Android's selectTextOnFocus selects again at the next layout, so a digit replaces the previous one.
+  const isAndroid = Platform.OS === 'android';
+
+  function handleFocus() {
+    setIsFocused(true);
+    if (isAndroid && selectionLength) inputRef.current?.setSelection(0, selectionLength);
+  }
+
   return (
     <InputBox isFocused={isFocused} hasError={hasError}>
       {leading}
       <TextInput
+        ref={inputRef}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.primary}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        selectTextOnFocus={selectTextOnFocus && !isAndroid}
+        // On iOS autoFocus ignores selectTextOnFocus, so typing would append to a prefilled value.
+        autoFocus={autoFocus && !selectionLength}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
