@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Button, type LabeledAction } from './button';
 import { CardSegment } from './card';
 import { EmptyView, type EmptyViewProps } from './empty-view';
 import { Column } from './layout';
+import { RecyclingList } from './recycling-list';
 import { Screen, type ScreenProps } from './screen';
 import { SectionTitle, type SectionTitleProps } from './section';
 
@@ -53,7 +53,7 @@ export function ListScreen<Item>({
 
   return (
     <Screen {...screenProps}>
-      <FlashList
+      <RecyclingList
         data={entries}
         keyExtractor={({ section, itemIndex }) => {
           const item = section.items[itemIndex];
@@ -86,10 +86,7 @@ export function ListScreen<Item>({
         contentContainerStyle={{
           paddingBottom: SPACING.xxl + (floatingAction ? SIZES.control : 0),
         }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        // The default would keep a newly saved first row scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
       />
       {floatingAction && (
         <View style={styles.floatingFrame}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
 import { CardSegment } from './card';
 import { ListItem } from './list-item';
+import { RecyclingList } from './recycling-list';
 import { SearchBox } from './search-box';
 
 export interface SheetOption<Value extends string = string> {
@@ -42,7 +42,7 @@ export function OptionSheet<Value extends string>({
 }: OptionSheetProps<Value>) {
   const [query, setQuery] = useState('');
   const matches = filterByQuery(options, query, (option) => option.label);
-  // FlashList needs a definite height. It ignores the query, so that the sheet does not move while typing.
+  // The list needs a definite height. It ignores the query, so that the sheet does not move while typing.
   const rowHeight = options.some((option) => option.caption)
     ? ROW_HEIGHTS.captioned
     : ROW_HEIGHTS.plain;
@@ -52,11 +52,9 @@ export function OptionSheet<Value extends string>({
     <BottomSheet title={title} onClose={onClose}>
       {isSearchable && <SearchBox label="Search" query={query} onChange={setQuery} />}
       <View style={{ height, flexShrink: 1 }}>
-        <FlashList
+        <RecyclingList
           data={matches}
           keyExtractor={(option) => option.value}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             <AppText color="secondary" align="center" style={{ marginTop: rowHeight / 2 }}>
               {query ? 'Nothing matches.' : 'Nothing to choose from yet.'}
