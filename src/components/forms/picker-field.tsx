@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { INPUT_FONT, SPACING } from '@/constants/theme';
@@ -16,6 +16,7 @@ import {
 } from '../ui';
 import { DeleteAction } from './delete-action';
 import { useFieldBinding, type FieldBinding } from './field-binding';
+import { usePickerSheet } from './use-picker-sheet';
 
 export interface PickerBinding<Values extends FieldValues> extends FieldBinding<Values, string> {
   /** Adds a "None" option with the empty value. */
@@ -43,7 +44,7 @@ export function PickerField<Values extends FieldValues>({
 }: PickerFieldProps<Values>) {
   const { generateId } = useRuntime();
   const { value, setValue, frameProps } = useFieldBinding<Values, string>(binding);
-  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const { isOpen, openSheet, closeSheet } = usePickerSheet(binding.control, isInitiallyOpen);
   const pendingId = useRef<string>(undefined);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const text = selectedLabel ?? (isOptional ? 'None' : 'Choose');
@@ -71,7 +72,7 @@ export function PickerField<Values extends FieldValues>({
       <Row gap="sm">
         <TouchTarget
           aria-label={`${binding.label}, ${text}`}
-          onPress={() => setIsOpen(true)}
+          onPress={openSheet}
           style={{ flex: 1 }}
         >
           <InputBox hasError={frameProps.error !== undefined}>
@@ -96,7 +97,7 @@ export function PickerField<Values extends FieldValues>({
           isSearchable
           createAction={creation && { label: creation.label, onPress: startCreation }}
           onSelect={selectValue}
-          onClose={() => setIsOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </FieldFrame>
