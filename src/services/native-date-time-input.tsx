@@ -1,14 +1,34 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
 
-import { formatDate, getTimePart, toInstant, toIsoDate, toLocalDateTime } from '@/lib/calendar';
+import {
+  formatDate,
+  getTimePart,
+  shiftDate,
+  toInstant,
+  toIsoDate,
+  toLocalDateTime,
+  type IsoDate,
+} from '@/lib/calendar';
 import { logFailure } from '@/lib/logging';
 
 import { deviceLocale } from './device-locale';
+import { systemClock } from './system-clock';
 import type { DateTimeInputProps } from './types';
 
-/** Carries a time of day through the picker; no time zone changes its offset on this date. */
-const REFERENCE_DATE = '2024-01-10';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/**
+ * The date that carries a time of day through the picker: today, or tomorrow if the clocks change
+ * today. Hermes applies the current standard offset to every date and the picker applies the
+ * historical one, so they can disagree on any fixed date.
+ */
+function getReferenceDate(): IsoDate {
+  const today = toIsoDate(systemClock.getNow());
+  const tomorrow = shiftDate(today, 1, 'day');
+  const getStartTime = (date: IsoDate) => toInstant(`${date}T00:00`).getTime();
+  return getStartTime(tomorrow) - getStartTime(today) === DAY_MS ? today : tomorrow;
+}
 
 export function NativeDateTimeInput({
   mode,
@@ -19,7 +39,7 @@ export function NativeDateTimeInput({
   accentColor,
 }: DateTimeInputProps) {
   // The picker exchanges instants, so a date is passed as local noon and read back in local time.
-  const dateTime = mode === 'date' ? `${value}T12:00` : `${REFERENCE_DATE}T${value}`;
+  const dateTime = mode === 'date' ? `${value}T12:00` : `${getReferenceDate()}T${value}`;
   const pickerProps = {
     mode,
     value: toInstant(dateTime),
