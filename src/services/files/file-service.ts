@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileService } from '../types';
 import { snapshotFiles } from './snapshot-files';
@@ -12,14 +13,18 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
+/** No path is reused, because an Android receiver can read a file after the share sheet closes. */
+function createCacheDirectory(): Directory {
+  const directory = new Directory(getExportDirectory(), randomUUID());
+  directory.create({ intermediates: true });
+  return directory;
+}
+
 export const fileService: FileService = {
   ...snapshotFiles,
 
   async shareFile({ name, mimeType, content }) {
-    // An Android receiver can read the file after the sheet closes, so no path is reused.
-    const directory = new Directory(getExportDirectory(), randomUUID());
-    directory.create({ intermediates: true });
-    const file = new File(directory, name);
+    const file = new File(createCacheDirectory(), name);
     file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
@@ -40,7 +45,10 @@ export const fileService: FileService = {
   async pickFile() {
     // Document providers label JSON inconsistently, so the content is validated instead of the type.
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
-    return file ? { byteCount: file.size, readText: () => file.text() } : undefined;
+    if (!file) return undefined;
+    // iOS returns a copy, which is moved within reach of deleteCachedExports. Android returns the original.
+    if (Platform.OS === 'ios') await file.move(createCacheDirectory());
+    return { byteCount: file.size, readText: () => file.text() };
   },
 
   deleteCachedExports() {
