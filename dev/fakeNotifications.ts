@@ -1,8 +1,17 @@
 import type { NotificationRequest } from '@/domain';
 import type { NotificationService } from '@/services/types';
 
-/** `requestable` grants permission when asked; `failing` has permission but rejects scheduling. */
-export const NOTIFICATION_MODES = ['requestable', 'granted', 'denied', 'failing'] as const;
+/**
+ * `requestable` grants permission when asked. `failing` and `hanging` have permission, but
+ * scheduling rejects or never settles.
+ */
+export const NOTIFICATION_MODES = [
+  'requestable',
+  'granted',
+  'denied',
+  'failing',
+  'hanging',
+] as const;
 export type NotificationMode = (typeof NOTIFICATION_MODES)[number];
 
 /** Records the schedule instead of delivering it. Reads its behavior from the mutable `state`. */
@@ -21,7 +30,9 @@ export function createFakeNotifications(
 
   const service: NotificationService = {
     getPermission: async () =>
-      state.notifications === 'failing' ? 'granted' : state.notifications,
+      state.notifications === 'failing' || state.notifications === 'hanging'
+        ? 'granted'
+        : state.notifications,
     async requestPermission() {
       if (state.notifications === 'requestable') state.notifications = 'granted';
     },
@@ -29,6 +40,7 @@ export function createFakeNotifications(
     async scheduleRequest(request) {
       if (state.notifications === 'failing')
         throw new Error(`Scheduling failed (identifier=${request.identifier})`);
+      if (state.notifications === 'hanging') await new Promise(() => undefined);
       requests.set(request.identifier, request);
     },
     async cancelRequest(identifier) {

@@ -5,13 +5,14 @@ import { Platform } from 'react-native';
 import type { NotificationRequest } from '@/domain';
 
 import type { NotificationService } from '../types';
+import { applyNotificationTimeout } from './notification-timeout';
 
 const CHANNEL_ID = 'reminders';
 
-/** Android 13 shows its permission prompt only after a channel exists. */
-async function createChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+/** An existing channel keeps the importance that the user chose. iOS and Android 7 have no channels. */
+async function getOrCreateChannel(): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -44,6 +45,8 @@ export function createNotificationService(): NotificationService {
 
   return {
     async getPermission() {
+      const channel = await getOrCreateChannel();
+      if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
       // `status` is not used: Android 13 reports "denied" before the first prompt.
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
       if (granted) return 'granted';
@@ -51,7 +54,6 @@ export function createNotificationService(): NotificationService {
     },
 
     async requestPermission() {
-      await createChannel();
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
 
@@ -62,7 +64,6 @@ export function createNotificationService(): NotificationService {
     },
 
     async scheduleRequest(request) {
-      await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: request.identifier,
         content: { title: request.title, sound: true, data: { reminderId: request.reminderId } },
@@ -73,8 +74,8 @@ export function createNotificationService(): NotificationService {
     cancelRequest: (identifier) => Notifications.cancelScheduledNotificationAsync(identifier),
 
     async clearNotifications() {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
+      await applyNotificationTimeout(Notifications.cancelAllScheduledNotificationsAsync());
+      await applyNotificationTimeout(Notifications.dismissAllNotificationsAsync());
     },
 
     subscribeToTaps(listener) {
