@@ -17,6 +17,7 @@ const DELAY_MS = STORE_TIMEOUT_MS + 5000;
 /** A store that reads its behavior from, and records the subscription in, the mutable `state`. */
 export function createFakeBilling(state: { billing: BillingMode; isPro: boolean }, clock: Clock) {
   const listeners = new Set<() => void>();
+  let isPending = false;
   const waitForDelay = () => new Promise((resolve) => setTimeout(resolve, DELAY_MS));
 
   async function connectToStore() {
@@ -28,11 +29,12 @@ export function createFakeBilling(state: { billing: BillingMode; isPro: boolean 
 
   async function getStatus() {
     await connectToStore();
-    return {
+    const entitlement = {
       isPro: state.isPro,
       productId: state.isPro ? PRO_PRODUCT_ID : undefined,
       lastCheckedAt: clock.getNow().toISOString(),
     };
+    return { entitlement, isPending };
   }
 
   const billing: Billing = {
@@ -50,10 +52,11 @@ export function createFakeBilling(state: { billing: BillingMode; isPro: boolean 
     async purchase() {
       await connectToStore();
       if (state.billing === 'cancel') return { outcome: 'cancelled' };
-      if (state.billing === 'pending') return { outcome: 'pending' };
+      isPending = state.billing === 'pending';
+      if (isPending) return { outcome: 'pending' };
       if (state.billing === 'slow_payment') await waitForDelay();
       state.isPro = true;
-      return { outcome: 'purchased', entitlement: await getStatus() };
+      return { outcome: 'purchased', entitlement: (await getStatus()).entitlement };
     },
     subscribeToChanges(listener) {
       listeners.add(listener);
@@ -61,9 +64,10 @@ export function createFakeBilling(state: { billing: BillingMode; isPro: boolean 
     },
   };
 
-  /** Approves a pending purchase or lapses the subscription, outside the app. */
+  /** Approves or declines a pending purchase, or lapses the subscription, outside the app. */
   function setSubscribed(isPro: boolean) {
     state.isPro = isPro;
+    isPending = false;
     for (const listener of listeners) listener();
   }
 

@@ -42,12 +42,14 @@ export interface FileService extends SnapshotFiles {
   /** Resolves to false when the directory picker is cancelled. */
   saveFilesToDirectory(files: readonly TextFile[]): Promise<boolean>;
   pickFile(): Promise<PickedFile | undefined>;
+  /** Deletes the app's copies of shared and picked files. */
   deleteCachedExports(): void;
 }
 
 export type NotificationPermission = 'granted' | 'requestable' | 'denied';
 
 export interface NotificationService {
+  /** Must precede `requestPermission` and `scheduleRequest`: it creates Android's channel. */
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
   listScheduledIdentifiers(): Promise<string[]>;
@@ -74,13 +76,20 @@ export type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
   | { outcome: 'pending' | 'cancelled' | 'unavailable' };
 
+export interface StoreStatus {
+  entitlement: Entitlement;
+  /** A purchase awaits payment or approval. Only Google Play lists such purchases. */
+  isPending: boolean;
+}
+
 /** Queries reject when the store is unavailable. */
 export interface Billing {
   fetchStoreProduct(productId: string): Promise<StoreProduct>;
-  getStatus(): Promise<Entitlement>;
+  getStatus(): Promise<StoreStatus>;
   /** Requires a preceding `fetchStoreProduct` for `productId`. */
   purchase(productId: string): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** Resolves to `cancelled` when the user dismisses the store's sign-in sheet. */
+  restore(): Promise<StoreStatus | 'cancelled'>;
   /** Reports purchases that complete or end outside a `purchase` call. */
   subscribeToChanges(listener: () => void): Unsubscribe;
 }

@@ -1,11 +1,10 @@
 import * as z from 'zod/mini';
 
 import { PRO_PRODUCT_ID, STORE_TIMEOUT_MS } from '@/constants/billing';
-import type { Entitlement } from '@/domain';
 import { logFailure } from '@/lib/logging';
 import { rejectAfterTimeout } from '@/lib/timeout';
 
-import type { Billing, Clock } from '../types';
+import type { Billing, Clock, StoreStatus } from '../types';
 
 interface NativePurchase {
   productId: string;
@@ -25,7 +24,7 @@ export interface StoreBillingModule {
   /** Android only. */
   acknowledgePurchase?(token: string): Promise<void>;
   /** iOS only. Can show the store's sign-in sheet. */
-  synchronizePurchases?(): Promise<void>;
+  synchronizePurchases?(): Promise<'completed' | 'cancelled'>;
   addListener(eventName: 'onPurchasesChange', listener: () => void): { remove(): void };
 }
 
@@ -49,7 +48,7 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
     );
   }
 
-  function processPurchases(purchases: NativePurchase[]): Entitlement {
+  function processPurchases(purchases: NativePurchase[]): StoreStatus {
     // Google Play refunds a purchase left unacknowledged for three days. Each query retries.
     for (const { state, unacknowledgedToken } of purchases) {
       if (state !== 'purchased' || !unacknowledgedToken) continue;
@@ -59,9 +58,12 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
     }
     const isPro = hasProPurchase(purchases, 'purchased');
     return {
-      isPro,
-      productId: isPro ? PRO_PRODUCT_ID : undefined,
-      lastCheckedAt: clock.getNow().toISOString(),
+      entitlement: {
+        isPro,
+        productId: isPro ? PRO_PRODUCT_ID : undefined,
+        lastCheckedAt: clock.getNow().toISOString(),
+      },
+      isPending: hasProPurchase(purchases, 'pending'),
     };
   }
 
@@ -78,13 +80,20 @@ export function createStoreBilling(nativeModule: StoreBillingModule | null, cloc
       const { status, purchases: reported } = await getModule().launchPurchase(productId);
       if (status === 'cancelled' || status === 'pending') return { outcome: status };
       const purchases = status === 'ownership_changed' ? await queryPurchases() : reported;
-      const entitlement = processPurchases(purchases);
+      const { entitlement, isPending } = processPurchases(purchases);
       if (entitlement.isPro) return { outcome: 'purchased', entitlement };
-      return { outcome: hasProPurchase(purchases, 'pending') ? 'pending' : 'unavailable' };
+      return { outcome: isPending ? 'pending' : 'unavailable' };
     },
 
     async restore() {
-      await getModule().synchronizePurchases?.();
+      try {
+        if ((await getModule().synchronizePurchases?.()) === 'cancelled') return 'cancelled';
+      } catch (error) {
+        // An unsynchronized cache can confirm a subscription, but not its absence.
+        const status = await getStatus();
+        if (status.entitlement.isPro) return status;
+        throw error;
+      }
       return getStatus();
     },
 

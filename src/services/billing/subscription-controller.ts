@@ -1,9 +1,11 @@
+import { createStore } from 'zustand/vanilla';
+
 import { PRO_PRODUCT_ID, STORE_TIMEOUT_MS } from '@/constants/billing';
 import type { Entitlement } from '@/domain';
 import { logFailure } from '@/lib/logging';
 import { rejectAfterTimeout } from '@/lib/timeout';
 
-import type { Billing, PurchaseResult } from '../types';
+import type { Billing, PurchaseResult, StoreStatus } from '../types';
 
 export type SubscriptionOutcome = PurchaseResult['outcome'] | 'restored' | 'not_subscribed';
 
@@ -25,9 +27,15 @@ export function createSubscriptionController(
   billing: Billing,
   { getEntitlement, storeEntitlement }: EntitlementStorage,
 ) {
+  const state = createStore(() => ({ isPending: false }));
   const runQuery = <Result>(query: Promise<Result>) =>
     catchStoreFailure(rejectAfterTimeout(query, STORE_TIMEOUT_MS));
   const fetchProduct = () => runQuery(billing.fetchStoreProduct(PRO_PRODUCT_ID));
+
+  function applyStatus({ entitlement, isPending }: StoreStatus): void {
+    state.setState({ isPending: isPending && !entitlement.isPro });
+    storeEntitlement(entitlement);
+  }
 
   async function refreshEntitlement(): Promise<void> {
     const stored = getEntitlement();
@@ -35,24 +43,31 @@ export function createSubscriptionController(
     if (!status) return;
     // Offline, an unsynchronized store cache looks like "no purchase", so a downgrade needs a
     // reachable store. It must also not overwrite a purchase that completed during the query.
-    if (!status.isPro && ((stored.isPro && !(await fetchProduct())) || getEntitlement() !== stored))
+    if (
+      !status.entitlement.isPro &&
+      ((stored.isPro && !(await fetchProduct())) || getEntitlement() !== stored)
+    )
       return;
-    storeEntitlement(status);
+    // StoreKit does not list a purchase that awaits approval, so its absence clears nothing.
+    applyStatus({ ...status, isPending: status.isPending || state.getState().isPending });
   }
 
   async function purchasePro(): Promise<SubscriptionOutcome> {
     const result =
       (await fetchProduct()) && (await catchStoreFailure(billing.purchase(PRO_PRODUCT_ID)));
-    if (result?.outcome === 'purchased') storeEntitlement(result.entitlement);
+    if (result?.outcome === 'purchased') applyStatus({ ...result, isPending: false });
+    if (result?.outcome === 'pending') state.setState({ isPending: !getEntitlement().isPro });
     return result?.outcome ?? 'unavailable';
   }
 
   async function restorePro(): Promise<SubscriptionOutcome> {
-    const entitlement = (await fetchProduct()) && (await catchStoreFailure(billing.restore()));
-    if (!entitlement) return 'unavailable';
-    storeEntitlement(entitlement);
-    return entitlement.isPro ? 'restored' : 'not_subscribed';
+    const status = (await fetchProduct()) && (await catchStoreFailure(billing.restore()));
+    if (!status) return 'unavailable';
+    if (status === 'cancelled') return status;
+    applyStatus(status);
+    if (status.entitlement.isPro) return 'restored';
+    return status.isPending ? 'pending' : 'not_subscribed';
   }
 
-  return { fetchProduct, refreshEntitlement, purchasePro, restorePro };
+  return { state, fetchProduct, refreshEntitlement, purchasePro, restorePro };
 }
