@@ -1,40 +1,60 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { NativeDateTimeInput } from './native-date-time-input';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
-afterEach(() => jest.restoreAllMocks());
-
-describe.each(['ios', 'android'])('on %s', (platform) => {
-  function openPicker(mode, value) {
-    jest.replaceProperty(Platform, 'OS', platform);
-    const onChange = jest.fn();
-    render(<NativeDateTimeInput mode={mode} label="Field" value={value} onChange={onChange} />);
-    if (platform === 'android') fireEvent.press(screen.getByRole('button'));
-    return {
-      onChange,
-      picker: (platform === 'ios' ? DateTimePicker : DateTimePickerAndroid.open).mock.lastCall[0],
-    };
+/** Opens the native picker and picks `instant`, or dismisses it when `instant` is absent. */
+async function pickInstant(mode, value, instant?) {
+  const onChange = jest.fn();
+  const timestamp = instant?.getTime();
+  render(<NativeDateTimeInput mode={mode} label="Field" value={value} onChange={onChange} />);
+  if (Platform.OS === 'ios') {
+    const { props } = screen.getByLabelText('Field');
+    if (instant) props.onChange({ nativeEvent: { timestamp } });
+    else props.onPickerDismiss();
+    return { onChange, initialInstant: new Date(props.date) };
   }
+  const { open } = mode === 'date' ? NativeModules.RNCDatePicker : NativeModules.RNCTimePicker;
+  if (instant) open.mockResolvedValue({ action: `${mode}SetAction`, timestamp });
+  await act(async () => fireEvent.press(screen.getByRole('button')));
+  return { onChange, initialInstant: new Date(open.mock.lastCall[0].value) };
+}
 
-  test('a date goes in as local noon and comes back as the local day', () => {
-    const { picker, onChange } = openPicker('date', '2027-01-07');
-    expect(picker.value).toEqual(new Date(2027, 0, 7, 12));
-    for (const hour of [0, 23]) picker.onValueChange({}, new Date(2027, 0, 31, hour, 30));
-    expect(onChange.mock.calls).toEqual([['2027-01-31'], ['2027-01-31']]);
-  });
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-07-01T12:00') }));
 
-  test('a time is exchanged as local wall-clock time', () => {
-    const { picker, onChange } = openPicker('time', '09:05');
-    expect([picker.value.getHours(), picker.value.getMinutes()]).toEqual([9, 5]);
-    picker.onValueChange({}, new Date(2027, 6, 1, 17, 45));
-    expect(onChange).toHaveBeenCalledWith('17:45');
-  });
+test.each(['00:30', '23:30'])(
+  'a date goes in as local noon, and %s comes back as the local day',
+  async (time) => {
+    const { initialInstant, onChange } = await pickInstant(
+      'date',
+      '2027-01-07',
+      new Date(`2027-01-31T${time}`),
+    );
+    expect(initialInstant).toEqual(new Date('2027-01-07T12:00'));
+    expect(onChange.mock.calls).toEqual([['2027-01-31']]);
+  },
+);
+
+test('a time is exchanged as local time on the current date', async () => {
+  const { initialInstant, onChange } = await pickInstant(
+    'time',
+    '09:05',
+    new Date('2027-07-01T17:45'),
+  );
+  expect(initialInstant).toEqual(new Date('2027-07-01T09:05'));
+  expect(onChange.mock.calls).toEqual([['17:45']]);
+});
+
+// America/Chicago and Pacific/Auckland skip 02:30 on these dates.
+test.each(['2027-03-14', '2027-09-26'])(
+  'a clock change on %s does not shift a time',
+  async (date) => {
+    jest.setSystemTime(new Date(`${date}T12:00`));
+    const { initialInstant } = await pickInstant('time', '02:30');
+    expect([initialInstant.getHours(), initialInstant.getMinutes()]).toEqual([2, 30]);
+  },
+);
+
+test('a dismissed picker changes nothing', async () => {
+  expect((await pickInstant('date', '2027-01-07')).onChange).not.toHaveBeenCalled();
 });
