@@ -3,15 +3,27 @@ export type CsvCell = string | number | boolean | undefined | { literal: string 
 
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@])/;
-/** Text that a spreadsheet would convert to a number, date, time or boolean: 007, 1/2, 1e5. */
-const CONVERTIBLE_PATTERN = /^(?:[$€£(]?[.,]?\d[\d\s.,:/-]*(?:e[+-]?\d+|[%)])?|true|false)$/i;
+const CONSTANT_PATTERN = /^\s*(?:true|false|#n\/a|#[a-z_/\d]+[!?])\s*$/i;
+/** Letters that follow a digit in a time, an ordinal, an exponent or a timestamp. */
+const DIGIT_SUFFIX_PATTERN = /\d(?:\s*[ap]\.?m?|st|nd|rd|th|[etz])(?![a-z])/gi;
+const CALENDAR_WORD_PATTERN =
+  /^(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?)$/i;
+
+/** True for text that a spreadsheet would convert to a value: 007, 1/2, 5$, Dec 25, 4 PM, #N/A. */
+function isConvertible(text: string): boolean {
+  if (!/\d/.test(text) || text.includes('#')) return CONSTANT_PATTERN.test(text);
+  return (text.replace(DIGIT_SUFFIX_PATTERN, '0').match(/\p{L}+/gu) ?? []).every((word) =>
+    CALENDAR_WORD_PATTERN.test(word),
+  );
+}
 
 function serializeCell(cell: CsvCell): string {
   if (cell === undefined) return '';
   if (typeof cell === 'object') return cell.literal;
   if (typeof cell !== 'string') return String(cell);
-  const text = FORMULA_PATTERN.test(cell) || CONVERTIBLE_PATTERN.test(cell) ? `'${cell}` : cell;
-  return /[",\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+  const text = FORMULA_PATTERN.test(cell) || isConvertible(cell) ? `'${cell}` : cell;
+  // A spreadsheet can also split at semicolons and tabs, and evaluate what follows them.
+  return /[",;\t\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
 /** Writes RFC 4180 text with a byte-order mark, without which Excel does not assume UTF-8. */

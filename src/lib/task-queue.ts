@@ -8,3 +8,8 @@ export function createTaskQueue() {
     return result;
   };
 }
+
+/** Lets the screen draw and handle touches between the steps of long work. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { useRuntime } from '@/context/runtime';
@@ -5,6 +6,7 @@ import { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from '@/do
 import { useAsyncTask } from '@/hooks/use-async-task';
 import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { formatFileTimestamp } from '@/lib/calendar';
+import { yieldToEventLoop } from '@/lib/task-queue';
 import { FILE_FAILURE_MESSAGE } from '@/messages/error-messages';
 import { TABLE_LABELS } from '@/messages/labels';
 import type { TextFile } from '@/services/types';
@@ -21,17 +23,24 @@ export function ExportScreen() {
   const [files, setFiles] = useState<(CsvFile & TextFile)[]>([]);
   const isEverythingSelected = selectedNames.length === EXPORT_NAMES.length;
 
+  const [progress, setProgress] = useState(0);
+  usePreventRemove(files.length > 0, () => setFiles([]));
+
   async function exportFiles() {
+    if (selectedNames.length === 0)
+      return overlays.showToast({ message: 'Tick at least one kind of record.', isError: true });
     if (selection.isReversed)
       return overlays.showToast({ message: 'The To date is before the From date.', isError: true });
     const timestamp = formatFileTimestamp(services.clock.getNow());
-    const built = buildCsvFiles(records.getTables(), selectedNames, selection.period).map(
-      (file) => ({
-        ...file,
-        name: `pourbook-${file.exportName.replace('_', '-')}-${timestamp}.csv`,
-        mimeType: 'text/csv' as const,
-      }),
-    );
+    const tables = records.getTables();
+    const built: typeof files = [];
+    for (const [index, exportName] of selectedNames.entries()) {
+      setProgress(index / selectedNames.length);
+      await yieldToEventLoop();
+      const name = `pourbook-${exportName.replaceAll('_', '-')}-${timestamp}.csv`;
+      for (const file of buildCsvFiles(tables, [exportName], selection.period))
+        built.push({ ...file, name, mimeType: 'text/csv' });
+    }
     if (built.length > 1) return setFiles(built);
     return built[0]
       ? services.files.shareFile(built[0])
@@ -49,7 +58,7 @@ export function ExportScreen() {
       footer={
         <ActionBar>
           <Button
-            label="Export"
+            label={isRunning ? `Exporting, ${Math.round(progress * 100)}%` : 'Export'}
             isFlexible
             isBusy={isRunning}
             onPress={() => runTask(FILE_FAILURE_MESSAGE, exportFiles)}

@@ -44,17 +44,39 @@ test.each([
   'two\nlines',
   'two\r\nlines',
   '8 oz jar',
+  'Market 2',
+  'May',
+  'Batch #4',
+  'Свеча 2',
   '🕯️',
 ])('%j is read back intact', (note) => {
   expect(exportNote(note)).toBe(note);
 });
 
-test.each(['=1+1', '+1', '-wick', '@home', '007', '1/2', '3-4', '1e5', '10%', 'TRUE'])(
-  '%j stays text in a spreadsheet',
-  (note) => {
-    expect(exportNote(note)).toBe(`'${note}`);
-  },
-);
+test.each([
+  '=1+1',
+  '+1',
+  '-wick',
+  '@home',
+  '007',
+  '1/2',
+  '3-4',
+  '1e5',
+  '10%',
+  'TRUE',
+  'Dec 25',
+  'MAR-1',
+  'June 2026',
+  '25 December 2026',
+  '4 PM',
+  '5$',
+  '5 €',
+  '#N/A',
+  '#DIV/0!',
+  '2027-01-07T09:00',
+])('%j stays text in a spreadsheet', (note) => {
+  expect(exportNote(note)).toBe(`'${note}`);
+});
 
 test('a negative quantity stays a number', () => {
   const ledger = createPouredLedger();
@@ -108,4 +130,54 @@ test('every export of the sample business parses to its row count', () => {
   expect(files.map(({ exportName }) => exportName)).toEqual(domain.EXPORT_NAMES);
   for (const { content, rowCount } of files)
     expect(parse(content, { columns: true, bom: true })).toHaveLength(rowCount);
+});
+
+test.each(['a;=1+1;', 'a\t=1+1'])(
+  '%j stays one cell where semicolons and tabs also separate',
+  (note) => {
+    const ledger = createPouredLedger();
+    ledger.runCommand(domain.saveExpense, {
+      id: 'expense',
+      date: DATE,
+      category: 'other',
+      amount: 1,
+      note,
+    });
+    expect(
+      parse(exportText(ledger.tables, 'expenses'), {
+        columns: true,
+        bom: true,
+        delimiter: [',', ';', '\t'],
+      }),
+    ).toMatchObject([{ note }]);
+  },
+);
+
+test('a ranged batches file holds the batches that the range’s sales and write-offs name', () => {
+  const ledger = createPouredLedger();
+  for (const id of ['sold', 'written-off', 'untouched'])
+    ledger.pourBatch(id, 2, { pourDate: '2026-12-01' });
+  ledger.addSale('sale', [['sold', 1, 1000]]);
+  ledger.runCommand(domain.saveWriteOff, {
+    id: 'gift',
+    batchId: 'written-off',
+    date: DATE,
+    quantity: 1,
+    reason: 'gift',
+  });
+  expect(exportRecords(ledger.tables, 'batches', JANUARY).map(({ batch_id }) => batch_id)).toEqual([
+    'batch',
+    'sold',
+    'written-off',
+  ]);
+});
+
+test('the use and reversal of a cancelled batch sum to zero', () => {
+  const ledger = createPouredLedger();
+  ledger.runCommand(domain.cancelBatch, { id: 'batch' });
+  expect(
+    exportRecords(ledger.tables, 'movements')
+      .slice(1)
+      .map(({ total_cost }) => total_cost),
+  ).toEqual(['45.00', '-45.00']);
 });

@@ -13,6 +13,7 @@ import { sortInLedgerOrder } from '../ledger/stock-history';
 import { listWriteOffs } from '../queries/batches';
 import { getReminderSeries } from '../queries/reminders';
 import { allocateSaleFees } from '../reports/breakdown';
+import type { Batch } from '../schemas/batch';
 import type { Reminder } from '../schemas/reminder';
 import type { RecordTables } from '../schemas/tables';
 import * as records from './csv-records';
@@ -46,6 +47,19 @@ function isReminderInPeriod(reminder: Reminder, period: Period): boolean {
   return isInPeriod(getDatePart(time), period);
 }
 
+/** Includes the batches that the period's sales and write-offs name, whose cost is nowhere else. */
+function selectBatches(tables: RecordTables, period: Period): Batch[] {
+  const soldIds = new Set(
+    filterByPeriod(tables.sales, period).flatMap((sale) => sale.lines.map((line) => line.batchId)),
+  );
+  return tables.batches.filter(
+    ({ id, pourDate, writeOffs }) =>
+      isInPeriod(pourDate, period) ||
+      soldIds.has(id) ||
+      filterByPeriod(writeOffs, period).length > 0,
+  );
+}
+
 function listCsvRecords(
   tables: RecordTables,
   exportName: ExportName,
@@ -61,9 +75,7 @@ function listCsvRecords(
     case 'expenses':
       return selectDated(tables.expenses).map((row) => records.createExpenseRecord(tables, row));
     case 'batches':
-      return tables.batches
-        .filter((batch) => isInPeriod(batch.pourDate, period))
-        .map((row) => records.createBatchRecord(tables, row));
+      return selectBatches(tables, period).map((row) => records.createBatchRecord(tables, row));
     case 'write_offs':
       return selectDated(listWriteOffs(tables)).map((row) =>
         records.createWriteOffRecord(tables, row),
