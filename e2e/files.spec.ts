@@ -40,3 +40,61 @@ test('a refused backup file names the cause and changes nothing', async ({ app }
   }
   expect(await app.readTable('recipes')).toEqual(tables.recipes);
 });
+
+test('Back from the files keeps the chosen dates, and no ticked table asks for one', async ({
+  app,
+}) => {
+  await app.openApp('/export', createPouredLedger().tables);
+  await app.selectChoice('Custom');
+  await app.fillFields({ From: '2026-11-03' });
+  await app.tapButton('Export');
+  await app.expectText('Your files');
+  await app.tapButton('Back');
+  await expect(app.getField('From')).toHaveValue('2026-11-03');
+  await app.tapButton('Select none');
+  await app.tapButton('Export');
+  await app.expectText('Tick at least one');
+});
+
+test('a backup with a changed digit says so before it is restored', async ({ app }) => {
+  await app.openApp('/backup', createPouredLedger().tables);
+  const { content } = await app.downloadFile('Save a backup');
+  await app.uploadBackup(content.replace('11250', '11350'));
+  await expect(app.getDialog()).toContainText('This file was changed after it was saved');
+  await assertScreenQuality(app, 'state-changed-backup');
+  await app.tapButton('Cancel');
+  await app.uploadBackup(JSON.stringify(JSON.parse(content), null, 2));
+  await expect(app.getDialog()).toContainText('Replace your records?');
+});
+
+test('the dashboard asks for a backup after 30 days of unsaved changes, and More shows the last one', async ({
+  app,
+  page,
+}) => {
+  const notice = app.getButton('It’s time to save a backup');
+  async function expectNoticeCount(date, expected) {
+    await page.clock.setSystemTime(new Date(`${date}T10:00`));
+    await page.goto('/');
+    await expect(app.getButton('New sale')).toBeVisible();
+    await expect(notice).toHaveCount(expected);
+  }
+  await app.openApp('/expenses/new', createPouredLedger().tables);
+  await app.saveFields({ Amount: '5' });
+  await app.expectText('Expense saved');
+  await expectNoticeCount('2027-02-05', 0);
+  await expectNoticeCount('2027-02-06', 1);
+  await assertScreenQuality(app, 'state-backup-notice');
+  await app.tapButton('Dismiss backup notice');
+  await expectNoticeCount('2027-02-07', 0);
+  await expectNoticeCount('2027-03-08', 1);
+  await notice.click();
+  await app.downloadFile('Save a backup');
+  await app.expectText('No backup recorded');
+  await assertScreenQuality(app, 'state-backup-shared');
+  await app.tapButton('Yes, it’s saved');
+  await expectNoticeCount('2027-06-01', 0);
+  await app.tapTab('More');
+  await app.tapItem('Last backup 8 Mar 2027');
+  await app.downloadFile('Save to a folder');
+  await app.expectText('Last backup 1 Jun 2027');
+});

@@ -7,14 +7,16 @@ import { assertScreenQuality } from './support/screen-quality';
 const setSubscribed = (page, isPro) =>
   page.evaluate((value) => window.pourbookPreview.billing.setSubscribed(value), isPro);
 
-test('Purchase asks the store again when no price loaded, and cancelling shows no error', async ({
+test('Purchase only shows the price when none had loaded, and cancelling shows no error', async ({
   app,
 }) => {
   await app.openApp('/pro?billing=fail');
   await app.expectText('The price couldn’t be loaded');
-  await app.setPreviewOptions({ billing: 'cancel' });
+  await app.setPreviewOptions({ billing: 'succeed' });
   await app.tapButton('Purchase');
   await expect(app.getFigure()).toHaveText('$19.99');
+  await app.setPreviewOptions({ billing: 'cancel' });
+  await app.tapButton('Purchase');
   await expect(app.getText('Store unavailable')).toHaveCount(0);
   await app.tapButton('Restore');
   await app.expectText('no active Pro subscription');
@@ -33,6 +35,10 @@ test('a pending purchase grants Pro when it is approved', async ({ app, page }) 
   await app.openApp('/pro?billing=pending');
   await app.tapButton('Purchase');
   await app.expectText('waiting for approval');
+  await app.tapButton('Back');
+  await app.tapTab('More');
+  await app.tapItem('Pourbook Pro');
+  await app.expectText('waiting for approval');
   await setSubscribed(page, true);
   await expect(app.getFigure()).toHaveText('You have Pro');
   await assertScreenQuality(app, 'state-pro');
@@ -49,5 +55,41 @@ test('after Pro lapses eight recipes stay usable, and a ninth is blocked', async
   await app.saveFields({ Name: 'Recipe eight' });
   await expect(app.getItem('Recipe eight')).toBeVisible();
   await app.tapButton('New recipe');
-  await app.expectText('Archive one, or go Pro');
+  await app.expectText('Archive 4, or go Pro');
 });
+
+test('a recipe name typed in a picker survives the paywall', async ({ app }) => {
+  const ledger = createRecipeLedger();
+  for (const id of ['Fig', 'Rose', 'Pine', 'Cedar']) ledger.addRecipe({ id });
+  await app.openApp('/batches/new', ledger.tables);
+  await app.fillFields({ Search: 'Sea Salt' });
+  await app.tapButton('New recipe');
+  await app.tapButton('Purchase');
+  await expect(app.getField('Name')).toHaveValue('Sea Salt');
+  await app.saveFields({ 'Fill weight': '100' });
+  await expect(app.getButton('Recipe, Sea Salt')).toBeVisible();
+});
+
+test('a save that opened the paywall completes and closes its editor', async ({ app, page }) => {
+  const ledger = createRecipeLedger();
+  for (const id of ['Fig', 'Rose', 'Pine', 'Cedar']) ledger.addRecipe({ id });
+  await app.openApp('/recipes/new', ledger.tables);
+  await app.saveFields({ Name: 'Sea Salt', 'Fill weight': '100' });
+  await app.tapButton('Purchase');
+  await app.expectText('Recipe saved');
+  await expect(page).toHaveURL('/');
+  expect(await app.readTable('recipes')).toHaveLength(6);
+});
+
+for (const [billing, message] of [
+  ['fail', 'Store unavailable'],
+  ['pending', 'waiting for approval'],
+]) {
+  test(`"${message}" is in view on a small phone scrolled to the terms`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 375, height: 667 });
+    await app.openApp(`/pro?reason=recipe_limit&billing=${billing}`);
+    await app.getItem('Terms of use').scrollIntoViewIfNeeded();
+    await app.tapButton('Purchase');
+    await expect(app.getText(message)).toBeInViewport({ ratio: 1 });
+  });
+}

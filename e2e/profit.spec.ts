@@ -133,8 +133,7 @@ test('periods select the sales by date, and custom periods need Pro', async ({ a
   await expect(app.getFigure('estimated-profit')).toHaveText('$10.00');
   await app.selectChoice('Custom');
   await app.tapButton('Purchase');
-  await app.tapButton('Done');
-  await app.selectChoice('Custom');
+
   await app.fillFields({ To: '2026-12-09' });
   await app.expectText('This is before the From date.');
   await app.fillFields({ From: '2026-11-30' });

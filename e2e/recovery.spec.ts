@@ -2,14 +2,14 @@ import { createPouredLedger } from '../dev/testing/ledger';
 import { expect, test } from './support/app';
 import { assertScreenQuality } from './support/screen-quality';
 
-/** Overwrites `key` in both replicas while the app is closed. */
-async function relaunchWithValue(page, key, value) {
+/** Overwrites `key` in the replicas while the app is closed. */
+async function relaunchWithValue(page, key, value, replicaIds = ['a', 'b']) {
   await page.evaluate(
-    ([name, text]) =>
+    ([name, text, ids]) =>
       addEventListener('pagehide', () =>
-        ['a', 'b'].forEach((id) => localStorage.setItem(`records-${id}\\${name}`, text)),
+        ids.forEach((id) => localStorage.setItem(`records-${id}\\${name}`, text)),
       ),
-    [key, value],
+    [key, value, replicaIds],
   );
   await page.reload();
 }
@@ -45,6 +45,8 @@ test('newer data can be shared, and is kept until starting empty is confirmed', 
 }) => {
   await relaunchWithValue(page, 'revision', '3:9');
   await app.expectText('need a newer Pourbook');
+  await app.tapButton('Try again');
+  await app.expectText('still can’t be opened');
   await app.tapButton('Start empty');
   await app.tapButton('Cancel');
   expect((await app.downloadFile('Share the raw data')).content).toContain('Lavender Tin');
@@ -65,4 +67,15 @@ test.describe('a screen that throws', () => {
     await app.tapButton('Back to the dashboard');
     await expect(app.getFigure('estimated-profit')).toHaveText('$0.00');
   });
+});
+
+test('of two plausible copies, the chosen one is kept', async ({ app, page }) => {
+  const expenses = [{ id: 'expense', date: '2027-01-02', category: 'other', amount: 500 }];
+  await relaunchWithValue(page, 'expenses', JSON.stringify(expenses), ['a']);
+  await expect(app.getItem('Profit, all time')).toContainText(['−$5.00', '$0.00']);
+  await assertScreenQuality(app, 'state-recovery-conflict');
+  await app.tapButton('Keep copy 2');
+  await app.getButton('Keep copy 2', app.getDialog()).click();
+  await expect(app.getFigure('estimated-profit')).toHaveText('$0.00');
+  expect(await app.readTable('expenses')).toEqual([]);
 });

@@ -33,7 +33,9 @@ for (const trigger of ['relaunch', 'clock poll']) {
   });
 }
 
-test('the reminder limit does not block a pour', async ({ app }) => {
+test('the reminder limit does not block a pour, and buying Pro then saves the reminder', async ({
+  app,
+}) => {
   await app.openApp(
     '/batches/planned/pour',
     createTables({ id: 'first' }, { id: 'second' }, { id: 'third' }),
@@ -43,6 +45,8 @@ test('the reminder limit does not block a pour', async ({ app }) => {
   await app.expectText('Finish one, or go Pro');
   expect((await app.readTable('batches'))[1].status).toBe('poured');
   expect(await app.readTable('reminders')).toHaveLength(3);
+  await app.tapButton('Purchase');
+  await expect(app.getItem('Lavender Tin #2 is ready')).toBeVisible();
 });
 
 test('reminders are snoozed, completed, reopened, and deleted with undo', async ({ app, page }) => {

@@ -154,6 +154,7 @@ for (const { locale, formatAmount, formatInput, ...maker } of MAKERS) {
           { qty: '3', unit_price: '19.50', fees: '1.52' },
           { qty: '1', unit_price: '15.00', fees: '0.39' },
         ]);
+        await app.tapButton('Change');
         await app.tapButton('Back');
       });
 

@@ -1,12 +1,22 @@
 import { Paywall } from '@/components/pro/paywall';
+import { RANGES } from '@/constants/limits';
+import { countExcessRecords } from '@/domain';
 import { useRouteParams } from '@/hooks/use-route-params';
-import { PRO_REASON_MESSAGES } from '@/messages/error-messages';
+import { useTables } from '@/hooks/use-tables';
+import { describeFreeLimit } from '@/messages/error-messages';
 
 export default function ProRoute() {
-  const reason = useRouteParams().getText('reason');
+  const { getChoice, getNumber } = useRouteParams();
+  const tables = useTables();
+  const reason = getChoice('reason', ['recipe_limit', 'reminder_limit', 'custom_period']);
+  if (reason === 'custom_period')
+    return <Paywall reasonMessage="Custom periods are part of Pro." />;
+  const addedCount = getNumber('addedCount', RANGES.candleCount);
   return (
     <Paywall
-      reasonMessage={Object.entries(PRO_REASON_MESSAGES).find(([name]) => name === reason)?.[1]}
+      reasonMessage={
+        reason && describeFreeLimit(reason, countExcessRecords(tables, reason, addedCount))
+      }
     />
   );
 }

@@ -24,6 +24,8 @@ export interface DialogRequest<Value extends string = string> {
 interface OverlayState {
   toast?: ToastRequest;
   dialog?: DialogRequest & { close(value?: string): void };
+  /** The action that opened the paywall, which resumes when Pro is bought there. */
+  interruptedAction?: () => void;
   /** Incremented whenever a sheet closes, which uncovers the controls beneath it. */
   closedSheetCount: number;
 }

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { createContext, use } from 'react';
 import { createStore } from 'zustand/vanilla';
 
@@ -23,6 +23,7 @@ export function createRuntime(services: Services) {
   return {
     services,
     generateId,
+    calculateDigest: (text: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     records,
     overlays: createOverlayStore(),
     currentTime: createStore(() => toLocalDateTime(services.clock.getNow())),

@@ -1,9 +1,12 @@
+import { createHash } from 'node:crypto';
+
 import * as fc from 'fast-check';
 
 import * as domain from '@/domain';
 import { ALL_TIME } from '@/lib/calendar';
 
-import { parseBackup, readBackupFile, serializeBackup } from './backup-format';
+import { createBackupText, parseBackup, readBackupFile, serializeBackup } from './backup-format';
+import { decodeTables } from './decode-tables';
 import backupV1 from './fixtures/backup-v1.json';
 import { FormatError } from './format-error';
 import { FORMAT_VERSION } from './migrations/steps';
@@ -142,3 +145,57 @@ test.each([backupV1, backup])(
     );
   },
 );
+
+describe('the checksum', () => {
+  const calculateDigest = async (text) => createHash('sha256').update(text).digest('hex');
+  const readText = (text) =>
+    readBackupFile({ byteCount: text.length, readText: async () => text }, calculateDigest);
+  const reverseKeys = (_key, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+  test('detects one changed digit, and ignores indentation, key order and escapes', async () => {
+    const text = await createBackupText(backup.tables, new Date(), calculateDigest);
+    const reformatted = JSON.stringify(JSON.parse(text), reverseKeys, 2).replace(
+      '"$"',
+      '"\\u0024"',
+    );
+    const results = await Promise.all(
+      [text, reformatted, JSON.stringify(backupV1), text.replace('"fees":187', '"fees":188')].map(
+        readText,
+      ),
+    );
+    expect(results.map(({ isModified }) => isModified)).toEqual([false, false, false, true]);
+  });
+
+  test('is not delivered with a backup that is too large to restore', async () => {
+    const expenses = Array(17_000).fill({ ...backup.tables.expenses[0], note: '蠟'.repeat(2000) });
+    await expect(
+      createBackupText({ ...backup.tables, expenses }, new Date(), calculateDigest),
+    ).rejects.toMatchObject({ code: 'oversized' });
+  });
+});
+
+describe.each([backupV1, backup])('in format $formatVersion', (source) => {
+  test('validation reads no row after the first invalid one', () => {
+    const readName = jest.fn();
+    const materials = [
+      {},
+      ...Array(100_000).fill(Object.defineProperty({}, 'name', { get: readName })),
+    ];
+    expect(() => decodeTables(source.formatVersion, { ...source.tables, materials })).toThrow(
+      '"rowIndex":0',
+    );
+    expect(readName).not.toHaveBeenCalled();
+  });
+
+  test.each(['anchorDate', 'lastGeneratedDate|processedThroughDate', 'fireAt', 'pourDate'])(
+    '%s on 9999-12-31 is refused',
+    (field) => {
+      const text = JSON.stringify(source).replace(
+        new RegExp(`"(${field})":"[\\d-]{10}`),
+        '"$1":"9999-12-31',
+      );
+      expect(getErrorCode(text)).toBe('invalid_value');
+    },
+  );
+});

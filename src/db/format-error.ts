@@ -5,6 +5,7 @@ export type FormatErrorCode =
   | 'empty'
   | 'truncated'
   | 'unrecognized_format'
+  | 'unreadable_raw_data'
   | 'newer_format'
   | 'invalid_value'
   | IntegrityViolation['code'];

@@ -1,7 +1,8 @@
 import * as domain from '@/domain';
 
 import { createDevice } from '../../dev/testing/device';
-import { createPouredLedger, DATE } from '../../dev/testing/ledger';
+import { createPouredLedger, createSaleInput, DATE } from '../../dev/testing/ledger';
+import { parseBackup } from './backup-format';
 import { REPLICA_IDS } from './replicated-storage';
 
 const EXPENSE = { id: 'expense', date: DATE, category: 'other', amount: 1 };
@@ -87,4 +88,79 @@ test('undo is refused after a later change', () => {
   const change = store.executeCommand(domain.removeMovement, { id: 'purchase' });
   store.executeCommand(domain.saveExpense, EXPENSE);
   expect(() => store.executeCommand(domain.revertChange, change)).toThrow('tableName=expenses');
+});
+
+describe.each(REPLICA_IDS)('with %s altered', (id) => {
+  async function createAlteredDevice(alterSales) {
+    const { device, store } = createPopulatedDevice();
+    store.executeCommand(domain.saveSale, createSaleInput('sale', [['batch', 2, 1500]]));
+    await store.saveSnapshot();
+    device.contents[id].sales = alterSales(device.contents[id].sales);
+    return { device, expectedTables: store.getTables() };
+  }
+
+  test.each([
+    ['a missing reference', (text) => text.replace('"batch"', '"botch"')],
+    ['no sales', () => '[]'],
+  ])('to have %s, the intact copy is loaded and kept', async (_name, alterSales) => {
+    const { device, expectedTables } = await createAlteredDevice(alterSales);
+    device.openStore().verifyStorage();
+    expect(
+      createDevice({ [id]: device.contents[id] })
+        .openStore()
+        .getTables(),
+    ).toEqual(expectedTables);
+  });
+
+  test('to another plausible price, both copies are offered', async () => {
+    const { device } = await createAlteredDevice((text) => text.replace('1500', '1600'));
+    const { tables, conflictingTables } = (
+      await assertRecoveryWritesNothing(device, 'conflict')
+    ).state.getState();
+    expect(
+      [tables, conflictingTables].map(({ sales }) => sales[0].lines[0].unitPrice).sort(),
+    ).toEqual([1500, 1600]);
+  });
+});
+
+test('an older replica does not silently replace a damaged newer one', async () => {
+  const { device, store } = createPopulatedDevice();
+  const olderReplica = { ...device.contents['records-b'] };
+  store.executeCommand(domain.saveExpense, EXPENSE);
+  device.contents['records-b'] = olderReplica;
+  device.contents['records-a'].batches = '[{';
+  const reopened = await assertRecoveryWritesNothing(device, 'replica_ahead');
+  expect(parseBackup(reopened.readRawData()).tables).toMatchObject({
+    batches: [{ id: 'batch' }],
+    expenses: [],
+  });
+});
+
+test.each(['entitlement', 'installation'])(
+  'an unreadable %s does not keep the records from opening',
+  (name) => {
+    const { device, store } = createPopulatedDevice();
+    for (const id of REPLICA_IDS) device.contents[id][name] = '{';
+    const reopened = device.openStore();
+    reopened.verifyStorage();
+    expect(reopened.state.getState()).toEqual({ tables: store.getTables() });
+    expect(JSON.parse(device.contents['records-b'][name])).toEqual(store.getTables()[name]);
+  },
+);
+
+test('a corrupt snapshot of the current revision is replaced', async () => {
+  const { device, store } = createPopulatedDevice();
+  await store.saveSnapshot();
+  const expected = device.contents.snapshot.snapshot;
+  device.contents.snapshot.snapshot = expected.slice(0, 100);
+  await device.openStore().saveSnapshot();
+  expect(device.contents.snapshot.snapshot).toBe(expected);
+});
+
+test('only a change to the records starts the count of days without a backup', () => {
+  const { store } = createPopulatedDevice();
+  store.executeCommand(domain.saveEntitlement, { isPro: true });
+  expect(store.getTables().installation).toEqual({});
+  store.executeCommand(domain.saveExpense, EXPENSE);
+  expect(store.getTables().installation).toEqual({ unsavedSinceDate: DATE });
 });

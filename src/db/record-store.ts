@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import {
   createEmptyTables,
   DomainError,
+  findChangedBusinessTable,
+  hasRecords,
   settingsSchema,
   type BusinessTables,
   type Command,
@@ -10,20 +12,24 @@ import {
   type TableChange,
   type Tables,
 } from '@/domain';
+import { toIsoDate } from '@/lib/calendar';
 import { logFailure } from '@/lib/logging';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { Services, SnapshotFiles } from '@/services/types';
 
 import { serializeBackup } from './backup-format';
+import type { SelectionStatus } from './replica-selection';
 import { createReplicatedStorage } from './replicated-storage';
 import { assertValidChanges } from './validation';
 
-export type RecoveryReason = 'unreadable' | 'newer_format' | 'snapshot_ahead';
+export type RecoveryReason = Exclude<SelectionStatus, 'loaded'> | 'snapshot_ahead';
 
 interface RecordState {
   tables: Tables;
   /** While this is set, only `replaceRecords` writes to storage. */
   recoveryReason?: RecoveryReason;
+  /** The other copy, while `recoveryReason` is `conflict`. */
+  conflictingTables?: Tables;
 }
 
 interface RecordStoreOptions extends Pick<Services, 'createKeyValueStore' | 'clock'> {
@@ -43,6 +49,7 @@ export function openRecordStore({
 }: RecordStoreOptions) {
   const storage = createReplicatedStorage(createKeyValueStore);
   const enqueueSnapshotTask = createTaskQueue();
+  let savedSnapshotRevision = 0;
 
   function createInitialTables(): Tables {
     const tables = createEmptyTables();
@@ -64,20 +71,19 @@ export function openRecordStore({
 
   function loadState(): RecordState {
     const snapshotRevision = findSnapshotRevision() ?? 0;
-    const tables = createInitialTables();
     try {
-      const result = storage.loadTables(snapshotRevision);
-      if (result.status === 'loaded') {
-        return {
-          tables: result.tables,
-          recoveryReason: snapshotRevision > storage.getRevision() ? 'snapshot_ahead' : undefined,
-        };
-      }
-      if (result.status !== 'empty') return { tables, recoveryReason: result.status };
-      return { tables, recoveryReason: snapshotRevision > 0 ? 'unreadable' : undefined };
+      const {
+        status,
+        tables = createInitialTables(),
+        conflictingTables,
+      } = storage.loadTables(snapshotRevision);
+      if (status !== 'loaded' && status !== 'empty')
+        return { tables, conflictingTables, recoveryReason: status };
+      if (snapshotRevision <= storage.getRevision()) return { tables, recoveryReason: undefined };
+      return { tables, recoveryReason: status === 'empty' ? 'unreadable' : 'snapshot_ahead' };
     } catch (error) {
       logFailure('loadTables', error);
-      return { tables, recoveryReason: 'unreadable' };
+      return { tables: createInitialTables(), recoveryReason: 'unreadable' };
     }
   }
 
@@ -89,7 +95,7 @@ export function openRecordStore({
   function commitTables(next: Tables): void {
     assertValidChanges(getTables(), next);
     storage.commitTables(next);
-    state.setState({ tables: next, recoveryReason: undefined });
+    state.setState({ tables: next }, true);
   }
 
   /** Returns the result of `command` without storing it. */
@@ -107,18 +113,27 @@ export function openRecordStore({
     }
   }
 
+  function trackUnsavedChanges(previous: Tables, next: Tables): Tables {
+    const { installation } = next;
+    if (installation.unsavedSinceDate || !findChangedBusinessTable(previous, next)) return next;
+    return {
+      ...next,
+      installation: { ...installation, unsavedSinceDate: toIsoDate(clock.getNow()) },
+    };
+  }
+
   function executeCommand<Input>(command: Command<Input>, input: NoInfer<Input>): TableChange {
     const { tables: previous, recoveryReason } = state.getState();
     if (recoveryReason)
       throw new Error(`Commands are disabled while recoveryReason=${recoveryReason}`);
     const next = previewCommand(command, input);
-    if (next !== previous) commitTables(next);
+    if (next !== previous) commitTables(trackUnsavedChanges(previous, next));
     return { previous, next };
   }
 
   /** Replaces everything but the entitlement in one commit, which also ends recovery. */
-  function replaceRecords(tables: BusinessTables): void {
-    commitTables({ ...tables, entitlement: getTables().entitlement, installation: {} });
+  function replaceRecords(tables: BusinessTables, installation = getTables().installation): void {
+    commitTables({ ...tables, entitlement: getTables().entitlement, installation });
   }
 
   /** Commits a new installation's empty tables, or repairs a stale replica. Runs after first render. */
@@ -126,23 +141,28 @@ export function openRecordStore({
     if (!isWritable()) return;
     if (storage.getRevision() === 0) storage.commitTables(getTables());
     else storage.repairReplicas();
+    // Completes an interrupted `eraseRecords`.
+    if (!hasRecords(getTables())) files.deleteSnapshot();
   }
 
   /** MMKV does not flush ordinary writes, so a file snapshot covers power loss. */
   function saveSnapshot(): Promise<void> {
     return enqueueSnapshotTask(async () => {
       const revision = storage.getRevision();
-      if (!isWritable() || revision <= (files.getSnapshotRevision() ?? 0)) return;
+      if (!isWritable() || revision <= savedSnapshotRevision) return;
+      // A snapshot that an earlier process wrote may have been corrupted since, so it is replaced.
+      if (revision === files.getSnapshotRevision()) files.deleteSnapshot();
       await files.writeSnapshot(revision, serializeBackup(getTables(), clock.getNow(), revision));
+      savedSnapshotRevision = revision;
       storage.compactReplicas();
     });
   }
 
-  /** The snapshot goes first, so that an interruption cannot leave it to restore deleted records. */
+  /** The snapshot is kept until the records are gone, so that a failed commit leaves them protected. */
   function eraseRecords(): Promise<void> {
     return enqueueSnapshotTask(async () => {
+      replaceRecords(createInitialTables(), {});
       files.deleteSnapshot();
-      replaceRecords(createInitialTables());
       storage.repairReplicas({ shouldErase: true });
     });
   }

@@ -7,18 +7,20 @@ import type { KeyValueStore, Services } from '@/services/types';
 import { FORMAT_VERSION } from './migrations/steps';
 import {
   collectTableTexts,
-  decodeReplica,
   eraseReplica,
   hasReplicaContent,
   readRawReplica,
   readReplicaHeader,
-  readTableTexts,
   writeReplica,
   type ReplicaContent,
 } from './replica';
+import { selectReplicas, type SelectionStatus } from './replica-selection';
 
-type LoadResult =
-  { status: 'loaded'; tables: Tables } | { status: 'empty' | 'unreadable' | 'newer_format' };
+interface LoadResult {
+  status: SelectionStatus | 'empty';
+  tables?: Tables;
+  conflictingTables?: Tables;
+}
 
 export const REPLICA_IDS = ['records-a', 'records-b'] as const;
 
@@ -39,21 +41,20 @@ export function createReplicatedStorage(createKeyValueStore: Services['createKey
     committed = undefined;
     verifiedReplicas.clear();
     highestRevision = Math.max(highestRevision, minRevision);
-    const candidates = getReplicas().flatMap((replica) => {
-      const header = readReplicaHeader(replica);
-      return header ? { replica, ...header } : [];
-    });
-    for (const { replica, formatVersion, revision } of sortByKey(
-      candidates,
-      (candidate) => -candidate.revision,
-    )) {
-      if (formatVersion > FORMAT_VERSION) return { status: 'newer_format' };
-      committed = decodeReplica({ formatVersion, revision }, readTableTexts(replica));
-      if (!committed) continue;
-      verifiedReplicas.add(replica);
-      return { status: 'loaded', tables: committed.tables };
+    const {
+      status,
+      contents: [content, conflicting],
+    } = selectReplicas(getReplicas());
+    if (content) {
+      committed = content;
+      verifiedReplicas.add(content.replica);
     }
-    return { status: getReplicas().some(hasReplicaContent) ? 'unreadable' : 'empty' };
+    const isEmpty = status === 'unreadable' && !getReplicas().some(hasReplicaContent);
+    return {
+      status: isEmpty ? 'empty' : status,
+      tables: content?.tables,
+      conflictingTables: conflicting?.tables,
+    };
   }
 
   /** Reads the revision again, because MMKV can discard an instance's keys without notice. */

@@ -101,8 +101,11 @@ describe.each([undefined, 'records-a', 'records-b'])('with stale replica %s', (s
         const reopened = readTables(device.contents);
         expect([before, after]).toContain(reopened);
         await assertLaunchPreservesTables(device.contents, reopened);
-        if (operationName === 'delete all' && reopened === after)
-          expect(device.contents.snapshot).toEqual({});
+        if (operationName === 'delete all') {
+          const relaunched = createDevice(device.contents);
+          relaunched.openStore().verifyStorage();
+          expect(relaunched.contents.snapshot).toEqual(reopened === after ? {} : contents.snapshot);
+        }
         if (device.isStopped) continue;
 
         // Deleting also reports failure when the records are gone and only the overwrite failed.
@@ -112,6 +115,7 @@ describe.each([undefined, 'records-a', 'records-b'])('with stale replica %s', (s
         expect(JSON.parse(readTables(device.contents))).toEqual({
           ...JSON.parse(reopened),
           expenses: [EXPENSE],
+          installation: { unsavedSinceDate: DATE },
         });
       }
       expect(callIndex).toBeGreaterThan(8);

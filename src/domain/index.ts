@@ -12,6 +12,7 @@ export {
   entitlementSchema,
   installationSchema,
   type Entitlement,
+  type Installation,
   type StockChange,
 } from './schemas/device';
 export { DomainError, type DomainErrorCode, type DomainErrorParameters } from './schemas/errors';
@@ -46,6 +47,7 @@ export { CURRENCY_SYMBOL_PATTERN, settingsSchema, type Settings } from './schema
 export {
   BUSINESS_TABLE_NAMES,
   createEmptyTables,
+  findChangedBusinessTable,
   hasRecords,
   listChangedTableNames,
   RECORD_TABLE_NAMES,
@@ -91,7 +93,7 @@ export {
   type SeriesStatus,
 } from './queries/expense-series';
 export { calculateCategoryTotals, calculateExpenseTotal } from './queries/expenses';
-export { isFreeLimitReached, type FreeLimit } from './queries/free-tier';
+export { countExcessRecords, isFreeLimitReached, type FreeLimit } from './queries/free-tier';
 export {
   listAbsorbingCounts,
   listRepricedBatches,

@@ -14,9 +14,9 @@ import { logFailure } from '@/lib/logging';
 import { describeError, SAVE_FAILURE_MESSAGE } from '@/messages/error-messages';
 import { describeCostChanges } from '@/messages/ledger-messages';
 import { formatCount } from '@/messages/phrases';
-import { openPaywall } from '@/navigation/actions';
 
 import { useFormatter } from './use-formatter';
+import { usePaywall } from './use-paywall';
 
 export interface CommandOptions {
   /** Shown in a toast on success. */
@@ -24,6 +24,8 @@ export interface CommandOptions {
   canUndo?: boolean;
   /** The caller navigates away on success, so its screen keeps showing the previous tables. */
   closesScreen?: boolean;
+  /** Also runs when the command succeeds later, after the paywall that it opened. */
+  onSuccess?(): void;
   /** Returns true when it has displayed the error, which suppresses the error toast. */
   onError?(error: DomainError): boolean;
 }
@@ -32,12 +34,17 @@ export interface CommandOptions {
 export function useCommand() {
   const { records, overlays } = useRuntime();
   const formatter = useFormatter();
+  const { openPaywall } = usePaywall();
   const tablesOverride = use(TablesOverrideContext);
 
-  function reportFailure(error: unknown, { onError }: CommandOptions): void {
+  function reportFailure(
+    error: unknown,
+    { onError }: CommandOptions,
+    retryCommand: () => void,
+  ): void {
     if (!(error instanceof DomainError)) logFailure('executeCommand', error);
     else if (error.code === 'recipe_limit' || error.code === 'reminder_limit')
-      return openPaywall(error.code);
+      return openPaywall(error.code, retryCommand, Number(error.parameters.addedCount));
     else if (onError?.(error)) return;
     overlays.showToast({ message: describeError(error) ?? SAVE_FAILURE_MESSAGE, isError: true });
   }
@@ -70,10 +77,11 @@ export function useCommand() {
     try {
       const change = records.executeCommand(command, input);
       reportSuccess(change, options);
+      options.onSuccess?.();
       return change;
     } catch (error) {
       override?.setTables(undefined);
-      reportFailure(error, options);
+      reportFailure(error, options, () => runCommand(command, input, options));
       return undefined;
     }
   }

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { getMonthPeriod, getPresetPeriod, type Period, type PeriodPreset } from '@/lib/calendar';
-import { openPaywall } from '@/navigation/actions';
 
 import { useToday } from './use-current-time';
+import { usePaywall } from './use-paywall';
 
 export type PeriodChoice = PeriodPreset | 'custom';
 
@@ -19,6 +19,7 @@ export function usePeriodSelection({
   isCustomAllowed,
 }: SelectionOptions) {
   const today = useToday();
+  const { openPaywall } = usePaywall();
   const [storedChoice, setChoice] = useState(initialChoice);
   const [customPeriod, setCustomPeriod] = useState(
     initialPeriod ?? { ...getMonthPeriod(today), endDate: today },
@@ -29,7 +30,9 @@ export function usePeriodSelection({
     [choice, customPeriod, today],
   );
   const selectChoice = (selected: PeriodChoice) =>
-    selected === 'custom' && !isCustomAllowed ? openPaywall('custom_period') : setChoice(selected);
+    selected === 'custom' && !isCustomAllowed
+      ? openPaywall('custom_period', () => setChoice(selected))
+      : setChoice(selected);
   return {
     choice,
     period,

@@ -1,6 +1,6 @@
 import { FREE_RECIPE_LIMIT, FREE_REMINDER_LIMIT, MAX_BACKUP_BYTES } from '@/constants/limits';
 import { FormatError } from '@/db/format-error';
-import { DomainError } from '@/domain';
+import { DomainError, type FreeLimit } from '@/domain';
 import { formatDate } from '@/lib/calendar';
 
 import { TABLE_LABELS } from './labels';
@@ -9,11 +9,12 @@ export const FILE_FAILURE_MESSAGE = 'Couldn’t write the file. Free up some spa
 export const SAVE_FAILURE_MESSAGE =
   'Couldn’t save, so nothing was changed. Free up some space and try again.';
 
-export const PRO_REASON_MESSAGES = {
-  recipe_limit: `The free plan holds ${FREE_RECIPE_LIMIT} active recipes. Archive one, or go Pro for more.`,
-  reminder_limit: `The free plan holds ${FREE_REMINDER_LIMIT} pending reminders. Finish one, or go Pro for more.`,
-  custom_period: 'Custom periods are part of Pro.',
-};
+export function describeFreeLimit(freeLimit: FreeLimit, excessCount: number): string {
+  const countText = excessCount > 1 ? excessCount : 'one';
+  return freeLimit === 'recipe_limit'
+    ? `The free plan holds ${FREE_RECIPE_LIMIT} active recipes. Archive ${countText}, or go Pro for more.`
+    : `The free plan holds ${FREE_REMINDER_LIMIT} pending reminders. Finish ${countText}, or go Pro for more.`;
+}
 
 function describeDomainError({ code, parameters }: DomainError): string {
   switch (code) {
@@ -63,7 +64,7 @@ function describeDomainError({ code, parameters }: DomainError): string {
       return `Choose a date after ${formatDate(String(parameters.lastEntryDate))}, when the last one was added.`;
     case 'recipe_limit':
     case 'reminder_limit':
-      return PRO_REASON_MESSAGES[code];
+      return describeFreeLimit(code, Number(parameters.excessCount));
     case 'undo_conflict':
       return 'That can’t be undone, because your records have changed since.';
   }
@@ -81,6 +82,8 @@ function describeBackupError({ code, location: { tableName, rowIndex } }: Format
       return 'This backup is cut short or damaged. Try copying the file again.';
     case 'unrecognized_format':
       return 'This file isn’t a Pourbook backup. Look for one named pourbook-backup.';
+    case 'unreadable_raw_data':
+      return 'This raw data holds no readable copy of your records.';
     case 'newer_format':
       return 'This backup is from a newer version of Pourbook. Update the app to open it.';
     case 'invalid_value':

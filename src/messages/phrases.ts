@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
+import type { Installation } from '@/domain';
 import { ALL_TIME, formatDate, type LocalDateTime, type Period } from '@/lib/calendar';
 import { deviceLocale } from '@/services/device-locale';
 
@@ -33,4 +34,8 @@ export function truncateNote(note: string | undefined): string | undefined {
   return characters.length > MAX_NAME_LENGTH
     ? `${characters.slice(0, MAX_NAME_LENGTH).join('')}…`
     : note;
+}
+
+export function formatLastBackup({ lastBackupDate }: Installation): string {
+  return lastBackupDate ? `Last backup ${formatDate(lastBackupDate)}` : 'No backup recorded';
 }

@@ -1,8 +1,12 @@
+import { useStore } from 'zustand';
+
 import { useRuntime } from '@/context/runtime';
 import type { RecoveryReason } from '@/db/record-store';
+import type { Tables } from '@/domain';
 import { useAsyncTask } from '@/hooks/use-async-task';
 
 import { Banner, Button, EmptyView, ScrollScreen } from '../ui';
+import { ConflictingCopies } from './conflicting-copies';
 import { useBackupSharing } from './use-backup-sharing';
 import { useRestore } from './use-restore';
 
@@ -15,6 +19,15 @@ const EXPLANATIONS: Record<RecoveryReason, { title: string; message: string }> =
     title: 'These records need a newer Pourbook',
     message: 'Update the app to open them. Nothing has been changed.',
   },
+  conflict: {
+    title: 'Two copies of your records differ',
+    message:
+      'One of them was damaged, and Pourbook can’t tell which. Nothing will be changed until you choose.',
+  },
+  replica_ahead: {
+    title: 'Your latest changes couldn’t be read',
+    message: 'An older copy of your records is intact. Nothing will be changed until you choose.',
+  },
   snapshot_ahead: {
     title: 'Your latest changes may be missing',
     message:
@@ -24,6 +37,7 @@ const EXPLANATIONS: Record<RecoveryReason, { title: string; message: string }> =
 
 export function RecoveryScreen({ reason }: { reason: RecoveryReason }) {
   const { records, overlays } = useRuntime();
+  const { tables, conflictingTables } = useStore(records.state);
   const { shareRawData } = useBackupSharing();
   const { restoreFile, restoreSnapshot, errorMessage } = useRestore();
   const { runTask } = useAsyncTask();
@@ -40,6 +54,17 @@ export function RecoveryScreen({ reason }: { reason: RecoveryReason }) {
         await discardData();
     });
 
+  function retryLoading() {
+    records.reloadState();
+    if (records.state.getState().recoveryReason)
+      overlays.showToast({ message: 'Your records still can’t be opened.', isError: true });
+  }
+
+  const confirmKeep = (label: string, kept: Tables) =>
+    confirmDiscard(label, 'Changes that only the other copy holds will be lost.', () =>
+      records.replaceRecords(kept),
+    );
+
   return (
     <ScrollScreen title="Recover your records" placement="standalone">
       <EmptyView icon="medkit" {...EXPLANATIONS[reason]} />
@@ -47,20 +72,17 @@ export function RecoveryScreen({ reason }: { reason: RecoveryReason }) {
       {records.hasSnapshot() && (
         <Button label="Restore the safety copy" onPress={restoreSnapshot} />
       )}
-      {reason === 'snapshot_ahead' ? (
+      {conflictingTables && (
+        <ConflictingCopies copies={[tables, conflictingTables]} onKeep={confirmKeep} />
+      )}
+      {reason === 'snapshot_ahead' || reason === 'replica_ahead' ? (
         <Button
           label="Keep the older records"
           variant="tinted"
-          onPress={() =>
-            confirmDiscard(
-              'Keep the older records',
-              'The newer changes in the safety copy will be lost.',
-              () => records.replaceRecords(records.getTables()),
-            )
-          }
+          onPress={() => confirmKeep('Keep the older records', tables)}
         />
       ) : (
-        <Button label="Try again" variant="tinted" onPress={records.reloadState} />
+        <Button label="Try again" variant="tinted" onPress={retryLoading} />
       )}
       <Button label="Choose a backup file" variant="tinted" onPress={restoreFile} />
       <Button label="Share the raw data" variant="tinted" onPress={shareRawData} />

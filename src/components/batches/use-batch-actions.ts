@@ -10,9 +10,8 @@ import {
   type BatchStatus,
 } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
-import { useTables } from '@/hooks/use-tables';
+import { usePaywall } from '@/hooks/use-paywall';
 import { formatCount } from '@/messages/phrases';
-import { openLimitedEditor } from '@/navigation/actions';
 
 import type { MenuAction } from '../ui';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
@@ -20,7 +19,7 @@ import { useCureReminderOffer } from './use-cure-reminder-offer';
 /** Returns the actions that the batch's status allows. The first is its next step. */
 export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
   const { overlays } = useRuntime();
-  const tables = useTables();
+  const { openLimitedEditor } = usePaywall();
   const runCommand = useCommand();
   const { id, status } = batch;
   const hasUsedMaterials = isProduced(batch) && batch.recipeSnapshot !== undefined;
@@ -74,7 +73,7 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
     ? { label: 'Remind me when cured', onPress: offerCureReminder }
     : {
         label: 'Add reminder',
-        onPress: () => openLimitedEditor(tables, 'reminder_limit', `/reminders/new?batchId=${id}`),
+        onPress: () => openLimitedEditor('reminder_limit', `/reminders/new?batchId=${id}`),
       };
   const cancel: MenuAction[] =
     countSoldUnits(batch) === 0

@@ -6,6 +6,7 @@ import { calculateProfit, hasRecords } from '@/domain';
 import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 
+import { BackupNotice } from '../backup/backup-notice';
 import { NO_MATERIALS } from '../inventory/inventory-list';
 import { EstimateNotes } from '../profit/estimate-notes';
 import { PeriodControl } from '../profit/period-control';
@@ -49,6 +50,7 @@ export const DashboardOverview = memo(function DashboardOverview() {
         <>
           <EstimateNotes estimate={estimate} period={period} />
           <ShortcutRow />
+          <BackupNotice />
           <NextStep />
           <ProfitChart period={period} />
           <AttentionLists />

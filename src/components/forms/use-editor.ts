@@ -85,7 +85,7 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
     { errorFields, navigate = navigateBack, ...options }: CloseOptions<Input> = {},
   ): TableChange | undefined {
     if (isClosed.current) return undefined;
-    const change = runCommand(command, input, {
+    return runCommand(command, input, {
       closesScreen: true,
       onError(error) {
         const selector = errorFields?.[error.code];
@@ -93,14 +93,13 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
         if (field) form.setError(field, { message: describeError(error) });
         return Boolean(field);
       },
+      onSuccess() {
+        isClosed.current = true;
+        Keyboard.dismiss();
+        navigate();
+      },
       ...options,
     });
-    if (change) {
-      isClosed.current = true;
-      Keyboard.dismiss();
-      navigate();
-    }
-    return change;
   }
 
   /** For a command that records stock movements: first asks what came first, where that is open. */

@@ -4,9 +4,10 @@ import { useMemo } from 'react';
 import { getStockHistory, removeMaterial, setMaterialArchived, type Material } from '@/domain';
 import { useArchiving } from '@/hooks/use-archiving';
 import { useCommand } from '@/hooks/use-command';
+import { usePaywall } from '@/hooks/use-paywall';
 import { useTables } from '@/hooks/use-tables';
 import { MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
-import { navigateBack, openLimitedEditor } from '@/navigation/actions';
+import { navigateBack } from '@/navigation/actions';
 
 import { ActionBar, Button, IconAction, ListScreen, MenuButton } from '../ui';
 import { MaterialSummary } from './material-summary';
@@ -14,6 +15,7 @@ import { MovementItem } from './movement-item';
 
 export function MaterialDetail({ material }: { material: Material }) {
   const tables = useTables();
+  const { openLimitedEditor } = usePaywall();
   const runCommand = useCommand();
   const { archiveAction, offerArchive } = useArchiving(setMaterialArchived, material);
   const { id } = material;
@@ -51,7 +53,7 @@ export function MaterialDetail({ material }: { material: Material }) {
               {
                 label: 'Remind me to restock',
                 onPress: () =>
-                  openLimitedEditor(tables, 'reminder_limit', `/reminders/new?materialId=${id}`),
+                  openLimitedEditor('reminder_limit', `/reminders/new?materialId=${id}`),
               },
               archiveAction,
               { label: 'Delete', variant: 'danger', onPress: deleteMaterial },

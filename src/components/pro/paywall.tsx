@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { FREE_RECIPE_LIMIT, FREE_REMINDER_LIMIT } from '@/constants/limits';
 import { useRuntime } from '@/context/runtime';
@@ -23,6 +24,7 @@ import {
   type BannerProps,
 } from '../ui';
 import { STORE_DETAILS, SubscriptionLinks } from './subscription-terms';
+import { useInterruptedAction } from './use-interrupted-action';
 
 const BENEFITS = ['Unlimited recipes', 'Unlimited reminders', 'Profit for any dates you choose'];
 const PERIOD_UNITS: Record<string, string> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
@@ -51,14 +53,24 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
   const [product, setProduct] = useState<StoreProduct | 'loading' | undefined>('loading');
   const [outcome, setOutcome] = useState<SubscriptionOutcome>();
 
+  const { isPending } = useStore(subscription.state);
+  useInterruptedAction(isPro);
+
   useEffect(() => void subscription.fetchProduct().then(setProduct), [subscription]);
 
-  const runStoreRequest = (request: () => Promise<SubscriptionOutcome>) =>
+  const runStoreRequest = (request: () => Promise<SubscriptionOutcome | undefined>) =>
     runTask('Couldn’t save your Pro status. Free up some space, then tap Restore.', async () => {
       setOutcome(undefined);
       setOutcome(await request());
-      if (!product) void subscription.fetchProduct().then(setProduct);
     });
+
+  /** The payment sheet opens only after the price has been shown. */
+  async function purchaseOrLoadPrice(): Promise<SubscriptionOutcome | undefined> {
+    if (typeof product === 'object') return subscription.purchasePro();
+    const fetched = await subscription.fetchProduct();
+    setProduct(fetched);
+    return fetched ? undefined : 'unavailable';
+  }
 
   function getOffer() {
     if (isPro) return { value: 'You have Pro', caption: 'Thank you for supporting Pourbook.' };
@@ -67,7 +79,7 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
     if (!product)
       return {
         value: 'Go Pro',
-        caption: 'The price couldn’t be loaded. The store shows it before you pay.',
+        caption: 'The price couldn’t be loaded. Tap Purchase to try again.',
       };
     return {
       label: product.displayName,
@@ -76,13 +88,16 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
     };
   }
 
+  const shownOutcome = outcome !== 'unavailable' && isPending ? 'pending' : outcome;
   const outcomeBanner =
-    outcome && (!isPro || outcome === 'unavailable') ? OUTCOME_BANNERS[outcome] : undefined;
+    shownOutcome && (!isPro || shownOutcome === 'unavailable')
+      ? OUTCOME_BANNERS[shownOutcome]
+      : undefined;
   return (
     <ScrollScreen
       title="Pourbook Pro"
       footer={
-        <ActionBar>
+        <ActionBar notice={outcomeBanner}>
           <Button
             label="Restore"
             variant="tinted"
@@ -99,7 +114,6 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
         </ActionBar>
       }
     >
-      {outcomeBanner && <Banner {...outcomeBanner} />}
       {reasonMessage !== undefined && !isPro && <Banner accent="primary" message={reasonMessage} />}
       <FigureCard
         label="Pro subscription"

@@ -3,11 +3,11 @@ import { useMemo, useState } from 'react';
 
 import { calculateRecipeCosting, findRow, type Recipe } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
+import { usePaywall } from '@/hooks/use-paywall';
 import { useTables } from '@/hooks/use-tables';
 import { filterByQuery, sortByName } from '@/lib/text-search';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 import { joinCaption } from '@/messages/phrases';
-import { openLimitedEditor } from '@/navigation/actions';
 
 import { createArchiveSections, ListItem, ListScreen, NO_MATCHES, SearchBox } from '../ui';
 
@@ -36,11 +36,12 @@ function RecipeListItem({ recipe }: { recipe: Recipe }) {
 
 export function RecipeList() {
   const tables = useTables();
+  const { openLimitedEditor } = usePaywall();
   const [query, setQuery] = useState('');
   const recipes = useMemo(() => sortByName(tables.recipes), [tables.recipes]);
   const action = {
     label: 'New recipe',
-    onPress: () => openLimitedEditor(tables, 'recipe_limit', '/recipes/new'),
+    onPress: () => openLimitedEditor('recipe_limit', '/recipes/new'),
   };
   return (
     <ListScreen

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import { removeRecipe, setRecipeArchived, type Recipe } from '@/domain';
 import { useArchiving } from '@/hooks/use-archiving';
 import { useCommand } from '@/hooks/use-command';
-import { useTables } from '@/hooks/use-tables';
-import { openLimitedEditor } from '@/navigation/actions';
+import { usePaywall } from '@/hooks/use-paywall';
 
 import { MenuButton } from '../ui';
 
@@ -16,7 +15,7 @@ export function RecipeMenu({
   recipe: Recipe;
   submitCommand: ReturnType<typeof useCommand>;
 }) {
-  const tables = useTables();
+  const { openLimitedEditor } = usePaywall();
   const { archiveAction, offerArchive } = useArchiving(setRecipeArchived, recipe);
   const { id } = recipe;
   return (
@@ -27,7 +26,7 @@ export function RecipeMenu({
         {
           label: 'Duplicate',
           onPress: () =>
-            openLimitedEditor(tables, 'recipe_limit', `/recipes/new?sourceId=${id}`, 'replace'),
+            openLimitedEditor('recipe_limit', `/recipes/new?sourceId=${id}`, 'replace'),
         },
         archiveAction,
         {

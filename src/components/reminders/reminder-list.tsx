@@ -1,7 +1,7 @@
 import { listReminderStatuses, type ReminderStatus } from '@/domain';
 import { useNow } from '@/hooks/use-current-time';
+import { usePaywall } from '@/hooks/use-paywall';
 import { useTables } from '@/hooks/use-tables';
-import { openLimitedEditor } from '@/navigation/actions';
 
 import { ListScreen } from '../ui';
 import { NotificationBanner } from './notification-banner';
@@ -9,12 +9,13 @@ import { ReminderItem } from './reminder-item';
 
 export function ReminderList() {
   const tables = useTables();
+  const { openLimitedEditor } = usePaywall();
   const statuses = listReminderStatuses(tables.reminders, useNow());
   const filterByState = (state: ReminderStatus['state']) =>
     statuses.filter((status) => status.state === state);
   const action = {
     label: 'Add reminder',
-    onPress: () => openLimitedEditor(tables, 'reminder_limit', '/reminders/new'),
+    onPress: () => openLimitedEditor('reminder_limit', '/reminders/new'),
   };
   return (
     <ListScreen

@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 
+import { useTables } from '@/hooks/use-tables';
+import { formatLastBackup } from '@/messages/phrases';
+
 import { ItemGroup, ListItem, ScrollScreen, Section } from '../ui';
 
 const MENU_GROUPS = {
@@ -43,7 +46,7 @@ const MENU_GROUPS = {
     },
     {
       title: 'Backup and restore',
-      caption: 'Keep a copy off this phone',
+
       icon: 'save',
       accent: 'primary',
       href: '/backup',
@@ -68,13 +71,19 @@ const MENU_GROUPS = {
 } as const;
 
 export function MoreMenu() {
+  const backupCaption = formatLastBackup(useTables().installation);
   return (
     <ScrollScreen title="More" placement="tab">
       {Object.entries(MENU_GROUPS).map(([title, items]) => (
         <Section key={title} title={title}>
           <ItemGroup>
             {items.map(({ href, ...item }) => (
-              <ListItem key={href} {...item} onPress={() => router.push(href)} />
+              <ListItem
+                key={href}
+                {...item}
+                {...(href === '/backup' && { caption: backupCaption })}
+                onPress={() => router.push(href)}
+              />
             ))}
           </ItemGroup>
         </Section>

@@ -1,5 +1,5 @@
 import { DomainError } from '../schemas/errors';
-import { BUSINESS_TABLE_NAMES, type TableChange } from '../schemas/tables';
+import { findChangedBusinessTable, type TableChange } from '../schemas/tables';
 import type { Command } from './command';
 
 /**
@@ -7,7 +7,7 @@ import type { Command } from './command';
  * to them, which could depend on it.
  */
 export const revertChange: Command<TableChange> = (tables, { previous, next }) => {
-  const tableName = BUSINESS_TABLE_NAMES.find((name) => tables[name] !== next[name]);
+  const tableName = findChangedBusinessTable(next, tables);
   if (tableName)
     throw new DomainError('undo_conflict', 'Table changed after the command', { tableName });
   return { ...previous, entitlement: tables.entitlement, installation: tables.installation };

@@ -18,13 +18,18 @@ function getUsage(tables: Tables, freeLimit: FreeLimit) {
       };
 }
 
-export function isFreeLimitReached(tables: Tables, freeLimit: FreeLimit): boolean {
+/** Returns how many records must be archived or finished before `addedCount` more fit. */
+export function countExcessRecords(tables: Tables, freeLimit: FreeLimit, addedCount = 1): number {
   const { activeCount, limit } = getUsage(tables, freeLimit);
-  return !tables.entitlement.isPro && activeCount >= limit;
+  return tables.entitlement.isPro ? 0 : Math.max(activeCount + addedCount - limit, 0);
 }
 
-export function assertBelowFreeLimit(tables: Tables, freeLimit: FreeLimit): void {
-  if (isFreeLimitReached(tables, freeLimit)) {
-    throw new DomainError(freeLimit, 'Free-tier limit reached', getUsage(tables, freeLimit));
-  }
+export function isFreeLimitReached(tables: Tables, freeLimit: FreeLimit): boolean {
+  return countExcessRecords(tables, freeLimit) > 0;
+}
+
+export function assertBelowFreeLimit(tables: Tables, freeLimit: FreeLimit, addedCount = 1): void {
+  const excessCount = countExcessRecords(tables, freeLimit, addedCount);
+  if (excessCount > 0)
+    throw new DomainError(freeLimit, 'Free-tier limit exceeded', { addedCount, excessCount });
 }

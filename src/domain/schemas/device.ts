@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { computedQuantitySchema, idSchema } from './fields';
+import { computedQuantitySchema, dateSchema, idSchema } from './fields';
 
 export const entitlementSchema = z.object({
   isPro: z.boolean(),
@@ -18,6 +18,10 @@ const stockChangeSchema = z.object({
 export const installationSchema = z.object({
   /** Kept from a migration until the maker has seen them. */
   stockChanges: z.optional(z.array(stockChangeSchema)),
+  /** The date of the last backup that is known to have been saved. */
+  lastBackupDate: z.optional(dateSchema),
+  /** The date of the first change since that backup, or of the last dismissal of the notice about it. */
+  unsavedSinceDate: z.optional(dateSchema),
 });
 
 export type Installation = z.infer<typeof installationSchema>;

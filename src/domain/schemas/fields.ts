@@ -17,10 +17,12 @@ export function createTextSchema(maxLength: number) {
 export const idSchema = createTextSchema(64);
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const noteSchema = z.optional(z.string().check(z.maxLength(MAX_NOTE_LENGTH)));
-export const dateSchema = z.iso.date();
+/** Calendar arithmetic compares dates as text, which holds only well inside four-digit years. */
+const yearCheck = z.regex(/^(?:19|20|21)/);
+export const dateSchema = z.iso.date().check(yearCheck);
 export const localDateTimeSchema = z.iso
   .datetime({ local: true, precision: -1 })
-  .check(z.length(16));
+  .check(z.length(16), yearCheck);
 export const amountSchema = createIntegerSchema(RANGES.amount);
 export const candleCountSchema = createIntegerSchema(RANGES.candleCount);
 /** A computed total, which can exceed the limit for a typed amount. */

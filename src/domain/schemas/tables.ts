@@ -96,6 +96,10 @@ export function hasRecords(tables: RecordTables): boolean {
   return RECORD_TABLE_NAMES.some((tableName) => tables[tableName].length > 0);
 }
 
+export function findChangedBusinessTable(previous: BusinessTables, next: BusinessTables) {
+  return BUSINESS_TABLE_NAMES.find((tableName) => previous[tableName] !== next[tableName]);
+}
+
 export function listChangedTableNames(previous: Tables, next: Tables): TableName[] {
   return TABLE_NAMES.filter((tableName) => previous[tableName] !== next[tableName]);
 }
