@@ -114,6 +114,7 @@ module.exports = defineConfig([
   },
   {
     files: ['src/{app,components,hooks,navigation,messages,db,services}/**'],
+    ignores: ['src/components/ui/recycling-list.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -121,6 +122,10 @@ module.exports = defineConfig([
           name: 'react',
           importNames: ['createContext'],
           message: 'Contexts belong in src/context.',
+        },
+        {
+          name: '@shopify/flash-list',
+          message: 'Use RecyclingList, which guards late layout events.',
         },
       ],
     },

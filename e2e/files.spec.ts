@@ -2,6 +2,7 @@ import { serializeBackup } from '@/db/backup-format';
 
 import { createPouredLedger, NOW } from '../dev/testing/ledger';
 import { expect, test } from './support/app';
+import { assertScreenQuality } from './support/screen-quality';
 
 test('an empty range has nothing to export', async ({ app }) => {
   await app.openApp('/export');

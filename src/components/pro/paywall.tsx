@@ -108,7 +108,7 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
             label={isPro ? 'Done' : 'Purchase'}
             isFlexible
             isBusy={isRunning}
-            onPress={isPro ? navigateBack : () => runStoreRequest(subscription.purchasePro)}
+            onPress={isPro ? navigateBack : () => runStoreRequest(purchaseOrLoadPrice)}
           />
           <TapGuard key={String(isPro)} />
         </ActionBar>
