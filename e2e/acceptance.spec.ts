@@ -34,6 +34,7 @@ test('2. purchases give a weighted cost', async ({ app }) => {
 test('3. the recipe editor shows wax and fragrance per candle', async ({ app }) => {
   await app.openApp('/recipes', createSoyLedger().tables);
   await app.tapItem('Lavender Tin');
+  await app.tapButton('Edit recipe');
   await expect(app.getItem('Wax per candle')).toHaveText(/candle200\sg$/);
   await expect(app.getItem('Fragrance per candle')).toHaveText(/candle20\sg$/);
   await expect(app.getFigure('editor-summary')).toHaveText('$2.60');
@@ -41,7 +42,7 @@ test('3. the recipe editor shows wax and fragrance per candle', async ({ app }) 
 });
 
 test('4. a blend of 90% is refused', async ({ app }) => {
-  await app.openApp('/recipes/recipe', createSoyLedger().tables);
+  await app.openApp('/recipes/recipe/edit', createSoyLedger().tables);
   await app.saveFields({
     'Share of blend': '90',
     'Notes (optional)': 'Scrolls the form to its end.',

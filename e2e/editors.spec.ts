@@ -90,7 +90,7 @@ test('deleting a material that an unsaved recipe uses keeps the rest of the form
 }) => {
   const ledger = createPouredLedger();
   ledger.addMaterial('Tumbler', { category: 'vessel', unit: 'pcs' });
-  await app.openApp('/recipes/recipe', ledger.tables);
+  await app.openApp('/recipes/recipe/edit', ledger.tables);
   await app.fillFields({ Name: 'Unsaved name' });
   await app.pickOption('Vessel', 'Tumbler');
   await app.getItem('Tumbler', app.getSection('Cost')).first().click();

@@ -52,7 +52,9 @@ test('after Pro lapses eight recipes stay usable, and a ninth is blocked', async
   await app.openApp('/recipes', ledger.tables);
   await expect.poll(() => app.readTable('entitlement')).toMatchObject({ isPro: false });
   await app.tapItem('Recipe 8');
+  await app.tapButton('Edit recipe');
   await app.saveFields({ Name: 'Recipe eight' });
+  await app.tapButton('Back');
   await expect(app.getItem('Recipe eight')).toBeVisible();
   await app.tapButton('New recipe');
   await app.expectText('Archive 4, or go Pro');

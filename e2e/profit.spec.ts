@@ -25,7 +25,7 @@ test('write-offs appear as losses below an unchanged estimate', async ({ app }) 
 });
 
 test('a suggested price becomes the price of the next sale', async ({ app }) => {
-  await app.openApp('/recipes/recipe', createPouredLedger().tables);
+  await app.openApp('/recipes/recipe/edit', createPouredLedger().tables);
   await app.tapButton('Suggest a price');
   await app.fillFields({
     'Profit margin': '40',

@@ -45,9 +45,10 @@ for (const { name, colorScheme, width, tables, stepLists } of VARIANTS) {
     for (let startIndex = 0; startIndex < stepLists.length; startIndex += SCREENS_PER_TEST) {
       test(`screens from index ${startIndex} are accessible and fit`, async ({ app, page }) => {
         await app.openApp('/privacy', tables);
-        for (const [offset, [url, ...buttonNames]] of stepLists
-          .slice(startIndex, startIndex + SCREENS_PER_TEST)
-          .entries()) {
+        for (const [url, ...buttonNames] of stepLists.slice(
+          startIndex,
+          startIndex + SCREENS_PER_TEST,
+        )) {
           await test.step([url, ...buttonNames].join(' > '), async () => {
             await app.resetApp(url);
             if (tables)
@@ -56,7 +57,7 @@ for (const { name, colorScheme, width, tables, stepLists } of VARIANTS) {
             for (const buttonName of buttonNames) await app.tapButton(buttonName);
             await assertScreenQuality(
               app,
-              `${name}-${String(startIndex + offset).padStart(2, '0')}`,
+              [name, url, ...buttonNames].join().replace(/\W+/g, '-').replace(/-$/, ''),
             );
           });
         }

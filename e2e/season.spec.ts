@@ -96,6 +96,7 @@ for (const { locale, formatAmount, formatInput, ...maker } of MAKERS) {
           await app.selectMenuAction('Duplicate');
           await expect(app.getField('Name')).toHaveValue('Fig Jar copy');
           await app.saveFields({ Name: name, 'Fill weight': maker.fillWeights[index + 1] });
+          await app.tapButton('Back');
         }
       });
 

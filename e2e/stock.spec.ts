@@ -58,7 +58,7 @@ test('a weight shown in ounces is unchanged by saving', async ({ app }) => {
   const ledger = createRecipeLedger();
   ledger.addRecipe({ fillWeightG: 220 });
   ledger.runCommand(domain.saveSettings, { ...ledger.tables.settings, weightDisplay: 'oz' });
-  await app.openApp('/recipes/recipe', ledger.tables);
+  await app.openApp('/recipes/recipe/edit', ledger.tables);
   await expect(app.getField('Fill weight')).toHaveValue('7.76');
   await app.saveFields({ Name: 'Renamed' });
   await expect

@@ -129,7 +129,10 @@ const SAMPLE_RECIPES = [
     ...JAR,
     id: 'vanilla-jar',
     name: 'Crème Brûlée Jar',
-    fragrances: [{ materialId: 'vanilla-oil', parts: 1 }],
+    fragrances: [
+      { materialId: 'vanilla-oil', parts: 4 },
+      { materialId: 'lavender-oil', parts: 1 },
+    ],
     fragranceLoadPct: 10,
     defaultPrice: 2200,
   },

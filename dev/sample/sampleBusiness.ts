@@ -44,6 +44,32 @@ export function createSampleBusiness(now: Date): domain.Tables {
     },
     context,
   );
+  for (const [index, wick] of ['CD 8', 'CD 10'].entries()) {
+    const burns = [1, 2, 3].map(
+      (number) =>
+        ({
+          date: getDate(number - 4),
+          hours: 3,
+          weightAfterG: 130 - number * (9 + 3 * index),
+          meltPool: index ? 'full' : 'partial',
+          soot: 'none',
+          scentThrow: 3 + index,
+        }) as const,
+    );
+    tables = domain.saveBurnTest(
+      tables,
+      {
+        id: `burn-test-${index}`,
+        batchId: 'curing-batch',
+        date: getDate(-3),
+        wick,
+        startWeightG: 130,
+        burns,
+        verdict: index ? 'My pick for the tins.' : undefined,
+      },
+      context,
+    );
+  }
   tables = domain.planBatch(
     tables,
     {

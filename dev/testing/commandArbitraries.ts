@@ -44,6 +44,21 @@ const pour = {
   id: batchId,
   actualCount: count,
   wasteG: createHundredthsArbitrary(0, 90),
+  cureDays: createOptionalArbitrary(count),
+  usesCurrentRecipe: fc.boolean(),
+  uses: fc.oneof(
+    fc.constant(undefined),
+    fc.array(fc.record({ materialId, quantity }), { maxLength: 3 }),
+  ),
+  changes: createOptionalArbitrary(
+    fc.record({
+      substitutions: fc.subarray([
+        { materialId: 'wax', substituteId: 'coconut' },
+        { materialId: 'coconut', substituteId: 'oil' },
+      ]),
+      overrides: fc.array(fc.record({ materialId, quantity: count }), { maxLength: 2 }),
+    }),
+  ),
   pourDate: date,
 };
 
@@ -89,6 +104,24 @@ const COMMAND_FIELDS = {
     }),
   },
   setRecipeArchived: { id: recipeId, archived: fc.boolean() },
+  saveScentRecipes: {
+    fragrances: fc.constant([{ materialId: 'oil', parts: 2 }]),
+    recipes: fc.array(fc.record({ id: fc.uuid(), sourceId: recipeId, name: fc.uuid() }), {
+      maxLength: 3,
+    }),
+  },
+  replaceMaterialInRecipes: { materialId, substituteId: materialId, recipeIds: fc.array(recipeId) },
+  saveBurnTest: {
+    id: writeOffId,
+    batchId,
+    date,
+    wick: fc.constant('CD 10'),
+    startWeightG: fc.constant(5000),
+    burns: fc.array(fc.record({ date, hours: smallCount, weightAfterG: quantity }), {
+      maxLength: 1,
+    }),
+  },
+  removeBurnTest: { id: writeOffId },
   removeRecipe: { id: recipeId },
   planBatch: plan,
   planAndPourBatch: plan,
@@ -164,7 +197,14 @@ const INPUT_ARBITRARIES = {
       densityGPerMl,
     })),
 };
-const WEIGHTS = { saveSale: 6, savePurchase: 4, planAndPourBatch: 2, saveStockCount: 2 };
+const WEIGHTS = {
+  saveSale: 6,
+  savePurchase: 4,
+  planAndPourBatch: 2,
+  saveStockCount: 2,
+  saveBurnTest: 3,
+  removeBurnTest: 2,
+};
 
 export const COMMAND_NAMES = Object.keys(INPUT_ARBITRARIES);
 

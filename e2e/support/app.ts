@@ -28,6 +28,16 @@ function createDriver(page) {
     openApp: (url = '/', tables?) => app.openStorage(url, tables && createStorageContents(tables)),
     async openStorage(url, contents) {
       await page.clock.install({ time: NOW });
+      await page.addInitScript(() => {
+        window.tapCount = 0;
+        const isField = ({ target }) => target.matches('input, textarea');
+        addEventListener(
+          'pointerdown',
+          (event) => (window.tapCount += Number(!isField(event))),
+          true,
+        );
+        addEventListener('focusin', (event) => (window.tapCount += Number(isField(event))), true);
+      });
       if (contents) {
         await page.addInitScript((entries) => {
           if (sessionStorage.getItem('isSeeded')) return;
@@ -74,6 +84,8 @@ function createDriver(page) {
       await app.fillFields(values);
       await app.tapButton('Save');
     },
+    /** Counts the taps since the page loaded. A field that takes focus by itself or is filled is one. */
+    countTaps: () => page.evaluate(() => window.tapCount),
     expectText: (text) => expect(app.getText(text).first()).toBeVisible(),
     readTable: (tableName) =>
       page.evaluate((key) => JSON.parse(localStorage.getItem(key)), `records-a\\${tableName}`),

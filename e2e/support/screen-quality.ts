@@ -17,7 +17,8 @@ function listLayoutViolations() {
     const isText =
       element.dir === 'auto' && element.children.length === 0 && !element.matches('input');
     const isOutsideWindow =
-      (left < -1 || right > innerWidth + 1) && !element.closest('[role=radiogroup]');
+      (left < -1 || right > innerWidth + 1) &&
+      !element.closest('[role=radiogroup], [data-testid=horizontal-scroller]');
     if (isText && (element.scrollWidth > element.clientWidth + 1 || isOutsideWindow))
       violations.push(`overflow: ${description}`);
   }

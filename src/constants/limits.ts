@@ -20,6 +20,9 @@ export const RANGES = {
   percent: { min: 0, max: 100 },
   candleCount: { min: 1, max: 1000 },
   cureDays: { min: 0, max: 90 },
+  waterFactor: { min: 0.1, max: 2 },
+  temperature: { min: -50, max: 500 },
+  burnHours: { min: 0.01, max: 100 },
   rating: { min: 1, max: 5 },
 } as const satisfies Record<string, NumericRange>;
 

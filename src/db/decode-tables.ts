@@ -1,7 +1,7 @@
 import {
   BUSINESS_TABLE_NAMES,
   findIntegrityViolation,
-  getRow,
+  listStockChanges,
   rebuildDerivedFields,
   type BusinessTables,
   type StockChange,
@@ -38,11 +38,5 @@ export function decodeTables(formatVersion: number, raw: RawTables): DecodedTabl
   const violation = findIntegrityViolation(tables);
   if (violation) throw new FormatError(violation.code, violation);
 
-  const stockChanges = (steps.length > 0 ? facts.materials : []).flatMap(
-    ({ id, onHand: previousOnHand }) => {
-      const { onHand } = getRow(tables, 'materials', id);
-      return onHand === previousOnHand ? [] : { materialId: id, previousOnHand, onHand };
-    },
-  );
-  return { tables, stockChanges };
+  return { tables, stockChanges: steps.length > 0 ? listStockChanges(facts, tables) : [] };
 }

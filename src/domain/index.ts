@@ -5,9 +5,12 @@ export {
   WRITE_OFF_REASONS,
   type Batch,
   type BatchStatus,
+  type PourChanges,
   type ProducedBatch,
+  type Temperatures,
   type WriteOff,
 } from './schemas/batch';
+export { MELT_POOL_VALUES, SOOT_VALUES, type Burn, type BurnTest } from './schemas/burn-test';
 export {
   entitlementSchema,
   installationSchema,
@@ -77,6 +80,8 @@ export {
   getProducedBatch,
   isPourOrPlan,
 } from './queries/batches';
+export { listRecipeBurnTests, summarizeBurnTest } from './queries/burn-tests';
+export { getCandleStock } from './queries/candle-stock';
 export {
   calculateRecipeCosting,
   calculateRecipeUnitCost,
@@ -97,6 +102,7 @@ export { countExcessRecords, isFreeLimitReached, type FreeLimit } from './querie
 export {
   listAbsorbingCounts,
   listRepricedBatches,
+  listStockChanges,
   type CostChange,
 } from './queries/ledger-changes';
 export {
@@ -108,18 +114,28 @@ export {
   isMaterialReferenced,
   listRecipesUsingMaterial,
 } from './queries/materials';
-export { findNameConflict } from './queries/names';
-export { calculateMaterialNeeds, splitFillWeight } from './queries/needs';
+export { findNameConflict, getNameKey } from './queries/names';
+export { calculateMaterialNeeds, findDensity, splitFillWeight } from './queries/needs';
 export { planNotifications, type NotificationRequest } from './queries/notification-plan';
 export { listOrderConflicts, type OrderConflict } from './queries/order-conflicts';
 export {
   calculateMaxProducibleCount,
   calculateReservedStock,
+  describeRecordedPour,
+  findPlanShortage,
   findProductionLimit,
   previewPour,
+  type PourLine,
   type PourPreview,
 } from './queries/planning';
-export { calculateSuggestedPrice } from './queries/pricing';
+export { listPourDifferences } from './queries/pour-lines';
+export { calculatePriceMargin, calculateSuggestedPrice, DEFAULT_PRICING } from './queries/pricing';
+export {
+  canSubstitute,
+  isWeighedMaterial,
+  listRecipeBatches,
+  listRecipeSizes,
+} from './queries/recipes';
 export {
   listReminderStatuses,
   selectPendingReminders,
@@ -138,6 +154,7 @@ export {
   getSupplierOrder,
   type SupplierOrderInput,
 } from './queries/supplier-orders';
+export { calculateWeighOut, convertWaterToFill, DEFAULT_WATER_FACTOR } from './queries/weigh-out';
 
 export {
   cancelBatch,
@@ -145,6 +162,7 @@ export {
   saveBatchReview,
   saveOpeningStockBatch,
 } from './commands/batches';
+export { removeBurnTest, saveBurnTest } from './commands/burn-tests';
 export { type Command, type CommandContext } from './commands/command';
 export {
   createCureReminderInput,
@@ -172,7 +190,13 @@ export {
   saveStockCount,
 } from './commands/movements';
 export { correctPour, planAndPourBatch, planBatch, pourBatch } from './commands/pours';
-export { removeRecipe, saveRecipe, setRecipeArchived } from './commands/recipes';
+export {
+  removeRecipe,
+  replaceMaterialInRecipes,
+  saveRecipe,
+  saveScentRecipes,
+  setRecipeArchived,
+} from './commands/recipes';
 export {
   completeReminder,
   endReminder,

@@ -22,6 +22,8 @@ export interface CommandOptions {
   /** Shown in a toast on success. */
   message?: string;
   canUndo?: boolean;
+  /** Leaves the current toast in place. */
+  isSilent?: boolean;
   /** The caller navigates away on success, so its screen keeps showing the previous tables. */
   closesScreen?: boolean;
   /** Also runs when the command succeeds later, after the paywall that it opened. */
@@ -76,7 +78,7 @@ export function useCommand() {
     override?.setTables(records.getTables());
     try {
       const change = records.executeCommand(command, input);
-      reportSuccess(change, options);
+      if (!options.isSilent) reportSuccess(change, options);
       options.onSuccess?.();
       return change;
     } catch (error) {

@@ -77,3 +77,7 @@ export function selectChangedItems<Item>(previous: readonly Item[], next: readon
   const offset = removed.length - added.length;
   return added.filter((item, index) => item !== removed[index] && item !== removed[index + offset]);
 }
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

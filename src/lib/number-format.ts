@@ -2,6 +2,7 @@ import {
   convertToMajorUnits,
   roundAmount,
   roundDecimal,
+  roundQuantity,
   toDecimal,
   type Decimal,
   type MinorUnits,
@@ -9,8 +10,10 @@ import {
 import type { NumberSeparators } from './parse-decimal-input';
 import {
   getDisplayUnit,
+  PER_CANDLE_DECIMALS,
   roundForDisplay,
   UNIT_FACTORS,
+  type Grams,
   type InputUnit,
   type StockUnit,
   type WeightDisplay,
@@ -57,9 +60,27 @@ export function createNumberFormatter(options: FormatOptions) {
 
   const formatNumber = (value: number) => (value < 0 ? '−' : '') + formatMagnitude(value, 0, 4);
 
+  /** Keeps the decimals of an amount per candle, which only such an amount has. */
+  function convertExactly(quantity: number, unit: InputUnit): number {
+    return quantity === roundQuantity(quantity)
+      ? roundForDisplay(quantity, unit)
+      : roundDecimal(quantity / UNIT_FACTORS[unit], PER_CANDLE_DECIMALS);
+  }
+
+  /** Formats a weight with no more than the four digits or 2 decimals that a scale shows. */
+  function formatScaleWeight(weightG: Grams): string {
+    const value = weightG / UNIT_FACTORS[weightDisplay];
+    if (value < 1) return formatInUnit(roundQuantity(weightG), weightDisplay);
+    const decimalCount = Math.min(
+      Math.max(3 - Math.floor(Math.log10(value)), 0),
+      weightDisplay === 'g' ? 1 : 2,
+    );
+    return formatNumber(roundDecimal(value, decimalCount)) + NO_BREAK_SPACE + weightDisplay;
+  }
+
   /** Formats a stock quantity in `unit`. */
   function formatInUnit(quantity: number, unit: InputUnit): string {
-    const value = roundForDisplay(quantity, unit);
+    const value = (Math.abs(quantity) < 1 ? convertExactly : roundForDisplay)(quantity, unit);
     const unitName = unit === 'pcs' && Math.abs(value) === 1 ? 'pc' : unit;
     return formatNumber(value) + NO_BREAK_SPACE + unitName;
   }
@@ -82,6 +103,7 @@ export function createNumberFormatter(options: FormatOptions) {
     options,
     formatCurrency,
     formatInUnit,
+    formatScaleWeight,
     /** Formats a stock quantity in the unit of the settings, as for weighing. */
     formatQuantity: (quantity: number, stockUnit: StockUnit) =>
       formatInUnit(quantity, getDisplayUnit(stockUnit, weightDisplay)),
@@ -94,6 +116,6 @@ export function createNumberFormatter(options: FormatOptions) {
     formatAmountInput: (amount: MinorUnits | undefined) =>
       amount === undefined ? '' : formatMagnitude(convertToMajorUnits(amount), 2, 2, ''),
     formatQuantityInput: (quantity: number, unit: InputUnit) =>
-      formatMagnitude(roundForDisplay(quantity, unit), 0, 4, ''),
+      formatMagnitude(convertExactly(quantity, unit), 0, 4, ''),
   };
 }

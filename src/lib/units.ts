@@ -1,8 +1,12 @@
-import { roundDecimal, roundQuantity, toDecimal } from './decimal';
+import { roundDecimal, toDecimal } from './decimal';
 
 export const STOCK_UNITS = ['g', 'ml', 'pcs'] as const;
 export const INPUT_UNIT_VALUES = [...STOCK_UNITS, 'kg', 'oz', 'lb', 'L', 'fl oz'] as const;
 export const WEIGHT_DISPLAYS = ['g', 'oz'] as const;
+
+export const TEMPERATURE_UNITS = ['C', 'F'] as const;
+/** An amount per candle has more decimals than stock does, because dye is used in tiny amounts. */
+export const PER_CANDLE_DECIMALS = 4;
 
 export type Grams = number;
 export type StockUnit = (typeof STOCK_UNITS)[number];
@@ -36,8 +40,8 @@ export function getMaxDecimals(unit: InputUnit): number {
   return UNIT_FACTORS[unit] === 1 ? 2 : 3;
 }
 
-export function convertToStockUnit(value: number, unit: InputUnit): number {
-  return roundQuantity(toDecimal(value).times(UNIT_FACTORS[unit]));
+export function convertToStockUnit(value: number, unit: InputUnit, decimalCount = 2): number {
+  return roundDecimal(toDecimal(value).times(UNIT_FACTORS[unit]), decimalCount);
 }
 
 /** Converts a stock quantity to the number that is displayed for it in `unit`. */
@@ -50,4 +54,12 @@ export function roundForDisplay(quantity: number, unit: InputUnit): number {
 /** Lists the input units that measure the same thing as `unit`. */
 export function listCompatibleUnits(unit: InputUnit): readonly InputUnit[] {
   return Object.values(INPUT_UNITS).find((units) => units.includes(unit)) ?? [];
+}
+
+/** Converts `value` from the other unit to `targetUnit`, to one decimal. */
+export function convertTemperature(
+  value: number,
+  targetUnit: (typeof TEMPERATURE_UNITS)[number],
+): number {
+  return roundDecimal(targetUnit === 'F' ? value * 1.8 + 32 : (value - 32) / 1.8, 1);
 }

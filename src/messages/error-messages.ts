@@ -31,11 +31,21 @@ function describeDomainError({ code, parameters }: DomainError): string {
     case 'pour_after_use':
       return `Some were sold or written off on ${formatDate(String(parameters.firstUseDate))}. Choose that date or an earlier one.`;
     case 'duplicate_name':
-      return 'Choose another name.';
+      return 'This name is taken. Choose another.';
     case 'fractional_vessel':
       return 'Enter a whole number of vessels.';
     case 'not_first_purchase':
       return 'Only a material’s first purchase can be its opening stock.';
+    case 'recipe_archived':
+      return 'This recipe is archived. Unarchive it to plan a batch.';
+    case 'unit_mismatch':
+      return 'Choose a material that is measured the same way.';
+    case 'weight_increased':
+      return 'Each weight must be at most the one before it. Check the weights and dates.';
+    case 'burn_before_start':
+      return 'A burn can’t be dated before the start of its test.';
+    case 'write_off_in_use':
+      return 'This candle belongs to a burn test. Change it there.';
     case 'empty_pour':
       return 'A pour needs at least one material.';
     case 'unit_not_allowed':

@@ -44,6 +44,9 @@ export const WRITE_OFF_REASON_LABELS: Record<WriteOff['reason'], string> = {
   other: 'Other',
 };
 
+export const MELT_POOL_LABELS = { partial: 'Partial', full: 'Full', deep: 'Deep' };
+export const SOOT_LABELS = { none: 'None', light: 'Light', heavy: 'Heavy' };
+
 export const CHANNEL_LABELS: Record<SaleChannel, string> = {
   market: 'Market',
   marketplace: 'Marketplace',
@@ -68,6 +71,8 @@ export const TABLE_LABELS: Record<TableName | ExportName, string> = {
   materials: 'Materials',
   movements: 'Stock movements',
   supplierOrders: 'Supplier orders',
+  burnTests: 'Burn tests',
+  burn_tests: 'Burn tests',
   outlets: 'Markets and shops',
   expenseSeries: 'Repeating expenses',
   installation: 'This phone',

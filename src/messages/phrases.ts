@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import type { Installation } from '@/domain';
+import { getRow, type Installation, type Recipe, type RecordTables } from '@/domain';
 import { ALL_TIME, formatDate, type LocalDateTime, type Period } from '@/lib/calendar';
+import type { NumberFormatter } from '@/lib/number-format';
 import { deviceLocale } from '@/services/device-locale';
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -38,4 +39,16 @@ export function truncateNote(note: string | undefined): string | undefined {
 
 export function formatLastBackup({ lastBackupDate }: Installation): string {
   return lastBackupDate ? `Last backup ${formatDate(lastBackupDate)}` : 'No backup recorded';
+}
+
+export function describeRecipeSize(
+  tables: RecordTables,
+  recipe: Recipe,
+  { formatQuantity }: NumberFormatter,
+): string {
+  const { vesselMaterialId, fillWeightG } = recipe;
+  return joinCaption(
+    vesselMaterialId ? getRow(tables, 'materials', vesselMaterialId).name : 'No vessel',
+    formatQuantity(fillWeightG, 'g'),
+  );
 }

@@ -3,6 +3,7 @@ import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
 import { formatCount } from '@/messages/phrases';
 
+import { BatchBurnTests } from '../burn-tests/batch-burn-tests';
 import { LinkedReminders } from '../reminders/linked-reminders';
 import { ActionBar, Button, FigureCard, MenuButton, ScrollScreen, TapGuard } from '../ui';
 import { getStatusBadge } from './batch-item';
@@ -33,7 +34,7 @@ export function BatchDetail({ batch }: { batch: Batch }) {
           value={formatCount(getBatchSize(batch), 'candle')}
           color="secondary"
           caption="This batch doesn’t count toward your stock or profit."
-          badge={getStatusBadge(batch.status)}
+          badge={getStatusBadge(batch)}
         />
       )}
       {isProduced(batch) && <ProducedBatchSummary batch={batch} />}
@@ -41,6 +42,7 @@ export function BatchDetail({ batch }: { batch: Batch }) {
       {batch.status !== 'planned' && batch.actualCount !== undefined && (
         <BatchReview batch={batch} />
       )}
+      {isProduced(batch) && <BatchBurnTests batch={batch} />}
     </ScrollScreen>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { AccentName } from '@/constants/theme';
 import {
+  findPlanShortage,
   getBatchName,
   getBatchSize,
   getCureProgress,
@@ -11,7 +12,7 @@ import {
 import { useToday } from '@/hooks/use-current-time';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
-import { BATCH_STATUS_LABELS } from '@/messages/labels';
+import { getBatchStatusLabel } from '@/messages/batch-messages';
 import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { ListItem, type BadgeProps, type GlyphName } from '../ui';
@@ -24,8 +25,8 @@ const STATUS_STYLES: Record<BatchStatus, { icon: GlyphName; accent: AccentName }
   cancelled: { icon: 'close', accent: 'danger' },
 };
 
-export function getStatusBadge(status: BatchStatus): BadgeProps {
-  return { label: BATCH_STATUS_LABELS[status], accent: STATUS_STYLES[status].accent };
+export function getStatusBadge(batch: Batch): BadgeProps {
+  return { label: getBatchStatusLabel(batch), accent: STATUS_STYLES[batch.status].accent };
 }
 
 export function formatCureProgress(remainingDays: number): string {
@@ -36,6 +37,7 @@ export function BatchItem({ batch }: { batch: Batch }) {
   const tables = useTables();
   const today = useToday();
   const progress = batch.status === 'poured' ? getCureProgress(batch, today) : undefined;
+  const shortage = batch.status === 'planned' ? findPlanShortage(tables, batch) : undefined;
   const countText =
     batch.unitsRemaining > 0
       ? `${batch.unitsRemaining} left`
@@ -47,8 +49,11 @@ export function BatchItem({ batch }: { batch: Batch }) {
       caption={joinCaption(
         progress ? formatCureProgress(progress.remainingDays) : formatDate(batch.pourDate),
         countText,
+        batch.labelCode,
+        shortage && (shortage === 'alone' ? 'Short of materials' : 'Short with other plans'),
       )}
-      badge={getStatusBadge(batch.status)}
+      captionColor={shortage && (shortage === 'alone' ? 'danger' : 'warning')}
+      badge={getStatusBadge(batch)}
       ratio={progress?.ratio}
       onPress={() => router.push(`/batches/${batch.id}`)}
     />

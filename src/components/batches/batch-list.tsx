@@ -6,6 +6,7 @@ import { useTables } from '@/hooks/use-tables';
 import { groupByKey } from '@/lib/collections';
 import { filterByQuery } from '@/lib/text-search';
 import { BATCH_STATUS_LABELS } from '@/messages/labels';
+import { joinCaption } from '@/messages/phrases';
 
 import { AppText, FilterChips, ListScreen, NO_MATCHES, SearchBox, TouchTarget } from '../ui';
 import { BatchItem } from './batch-item';
@@ -21,7 +22,7 @@ export function BatchList() {
   const items = filterByQuery(
     status === 'all' ? batches : (batchesByStatus.get(status) ?? []),
     query,
-    (batch) => getBatchName(tables, batch),
+    (batch) => joinCaption(getBatchName(tables, batch), batch.labelCode, batch.resultNotes),
   );
   const statusOptions = BATCH_STATUSES.map((value) => ({
     value,

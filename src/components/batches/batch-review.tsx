@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { RANGES } from '@/constants/limits';
 import { saveBatchReview, type Batch } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
-import { formatCount } from '@/messages/phrases';
+import { formatTemperatures } from '@/messages/batch-messages';
+import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { AppText, Button, Card, Icon, Row, Section, TouchTarget } from '../ui';
 
@@ -11,8 +12,19 @@ const RATINGS = Array.from({ length: RANGES.rating.max }, (_, index) => index + 
 
 export function BatchReview({ batch }: { batch: Batch }) {
   const runCommand = useCommand();
+  const saveRating = (rating: number | undefined) =>
+    runCommand(saveBatchReview, { id: batch.id, rating });
+  const details = joinCaption(
+    batch.labelCode && `Label code ${batch.labelCode}`,
+    formatTemperatures(batch.temperatures),
+  );
   return (
-    <Section title="How it turned out">
+    <Section
+      title="How it turned out"
+      action={
+        batch.rating ? { label: 'Clear rating', onPress: () => saveRating(undefined) } : undefined
+      }
+    >
       <Card>
         <Row role="radiogroup" aria-label="Rating" gap="xs">
           {RATINGS.map((rating) => (
@@ -21,12 +33,7 @@ export function BatchReview({ batch }: { batch: Batch }) {
               role="radio"
               aria-label={formatCount(rating, 'star')}
               aria-checked={rating === batch.rating}
-              onPress={() =>
-                runCommand(saveBatchReview, {
-                  ...batch,
-                  rating: rating === batch.rating ? undefined : rating,
-                })
-              }
+              onPress={() => saveRating(rating)}
             >
               <Icon
                 name={rating <= (batch.rating ?? 0) ? 'star' : 'star-outline'}
@@ -37,8 +44,9 @@ export function BatchReview({ batch }: { batch: Batch }) {
           ))}
         </Row>
         {batch.resultNotes !== undefined && <AppText>{batch.resultNotes}</AppText>}
+        {details !== '' && <AppText variant="caption">{details}</AppText>}
         <Button
-          label={batch.resultNotes ? 'Edit notes' : 'Add notes'}
+          label={batch.resultNotes || details ? 'Edit notes' : 'Add notes'}
           variant="tinted"
           onPress={() => router.push(`/batches/${batch.id}/notes`)}
         />

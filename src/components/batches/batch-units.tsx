@@ -11,7 +11,7 @@ import { formatDate } from '@/lib/calendar';
 import { WRITE_OFF_REASON_LABELS } from '@/messages/labels';
 import { formatCount, joinCaption } from '@/messages/phrases';
 
-import { AppText, Card, Column, ItemGroup, ListItem, Row, Section } from '../ui';
+import { CountsCard, ItemGroup, ListItem, Section } from '../ui';
 
 export function BatchUnitCounts({ batch }: { batch: ProducedBatch }) {
   const counts = {
@@ -20,26 +20,7 @@ export function BatchUnitCounts({ batch }: { batch: ProducedBatch }) {
     'Written off': countWrittenOffUnits(batch),
     Left: batch.unitsRemaining,
   };
-  return (
-    <Card>
-      <Row
-        testID="unit-counts"
-        gap="xs"
-        style={{ justifyContent: 'space-around', flexWrap: 'wrap' }}
-      >
-        {Object.entries(counts).map(([label, count]) => (
-          <Column key={label} accessible>
-            <AppText variant="title" align="center" isNumeric>
-              {count}
-            </AppText>
-            <AppText variant="caption" align="center">
-              {label}
-            </AppText>
-          </Column>
-        ))}
-      </Row>
-    </Card>
-  );
+  return <CountsCard counts={counts} />;
 }
 
 export function BatchWriteOffs({ batch }: { batch: ProducedBatch }) {

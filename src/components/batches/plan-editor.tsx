@@ -2,14 +2,16 @@ import { router } from 'expo-router';
 import * as z from 'zod/mini';
 
 import {
+  describeRecordedPour,
   findRow,
   isPourOrPlan,
   planAndPourBatch,
   planBatch,
   previewPour,
+  setRecipeArchived,
   type Batch,
 } from '@/domain';
-import { useCommandPreview } from '@/hooks/use-command';
+import { useCommand, useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
@@ -27,7 +29,7 @@ import {
 } from '../forms';
 import { ProductionLimitRow } from '../recipes/production-limit-row';
 import { RecipePickerField } from '../recipes/recipe-picker-field';
-import { Button, Card, FieldRow, ItemGroup, ValueRow } from '../ui';
+import { Banner, Button, Card, FieldRow, ItemGroup, ValueRow } from '../ui';
 import { NeedsList } from './needs-list';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
 
@@ -49,6 +51,7 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
   const tables = useTables();
   const { formatCurrency } = useFormatter();
   const today = useToday();
+  const runCommand = useCommand();
   const id = useRecordId(batch?.id);
   const { offerCureReminder } = useCureReminderOffer(id);
   const { defaultCureDays } = tables.settings;
@@ -64,10 +67,6 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
   );
   const recipe = findRow(tables, 'recipes', values.recipeId);
   const count = schema.shape.plannedCount.safeParse(values.plannedCount).data;
-  const preview =
-    recipe && count !== undefined
-      ? previewPour(tables, { batchId: id, recipe, count, wasteG: 0 })
-      : undefined;
 
   const createPlanInput = ({ cureDays = defaultCureDays, ...fields }: z.output<typeof schema>) => ({
     id,
@@ -79,9 +78,14 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
     planAndPourBatch,
     parsed && parsed.pourDate < today ? createPlanInput(parsed) : undefined,
   );
+  const preview = pouredTables
+    ? describeRecordedPour(pouredTables, id)
+    : recipe &&
+      count !== undefined &&
+      previewPour(tables, { batchId: id, recipe, count, wasteG: 0 });
   const submitOptions = {
     navigate: batch ? undefined : () => router.replace(`/batches/${id}`),
-    errorFields: { future_date: 'pourDate' },
+    errorFields: { future_date: 'pourDate', recipe_archived: 'recipeId' },
   } as const;
 
   async function savePour(fields: z.output<typeof schema>) {
@@ -116,6 +120,20 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
         />
       }
     >
+      {recipe?.archived && recipe.id !== batch?.recipeId && (
+        <Banner
+          message={`${recipe.name} is archived.`}
+          action={{
+            label: 'Unarchive it',
+            onPress: () =>
+              runCommand(
+                setRecipeArchived,
+                { id: recipe.id, archived: false },
+                { onSuccess: () => form.clearErrors('recipeId') },
+              ),
+          }}
+        />
+      )}
       <Card>
         <RecipePickerField
           control={control}

@@ -1,22 +1,21 @@
 import { router } from 'expo-router';
-import * as z from 'zod/mini';
 
 import {
   correctPour,
-  findCostOmissions,
+  describeRecordedPour,
   getBatchName,
   getBatchSize,
-  getProducedBatch,
   getRow,
   isProduced,
   pourBatch,
-  previewPour,
   type Batch,
 } from '@/domain';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useLastDefined } from '@/hooks/use-last-defined';
 import { useTables } from '@/hooks/use-tables';
+import { formatDate } from '@/lib/calendar';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 import { describeAbsorbingCounts } from '@/messages/ledger-messages';
 
@@ -24,23 +23,14 @@ import {
   CountField,
   createQuantityInput,
   DateField,
-  dateInputSchema,
   EditorScreen,
   QuantityField,
   useEditor,
-  type NumberSchemas,
 } from '../forms';
-import { Banner, Card } from '../ui';
-import { NeedsList } from './needs-list';
+import { Banner, Card, Disclosure, TextButton } from '../ui';
+import { createLineInput, createPourMapper, createPourSchema, type PourFields } from './pour-form';
+import { PourLineFields } from './pour-line-fields';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
-
-function createSchema(numbers: NumberSchemas) {
-  return z.object({
-    actualCount: numbers.candleCount,
-    wasteG: numbers.quantityOrZero,
-    pourDate: dateInputSchema,
-  });
-}
 
 /** Pours a planned batch, or corrects the pour of a produced one. */
 export function PourEditor({ batch }: { batch: Batch }) {
@@ -49,32 +39,57 @@ export function PourEditor({ batch }: { batch: Batch }) {
   const today = useToday();
   const { id } = batch;
   const { offerCureReminder } = useCureReminderOffer(id);
-  const isCorrection = batch.status !== 'planned';
-  const command = isCorrection ? correctPour : pourBatch;
-  const { form, control, schema, values, submitStockCommand } = useEditor(createSchema, {
+  const isCorrection = isProduced(batch);
+  const command: typeof correctPour = isCorrection ? correctPour : pourBatch;
+  const storedEdits = createPourMapper(tables, batch, false)
+    .listEdits()
+    .map((edit) => ({
+      ...edit,
+      quantity: createLineInput(
+        formatter,
+        getRow(tables, 'materials', edit.materialId),
+        edit.quantity,
+      ),
+    }));
+  const { form, control, schema, values, submitStockCommand } = useEditor(createPourSchema, {
     actualCount: String(getBatchSize(batch)),
-    wasteG: createQuantityInput(formatter, 'g', isProduced(batch) ? batch.wasteG : undefined),
-    pourDate: !isCorrection && batch.pourDate > today ? today : batch.pourDate,
+    wasteG: createQuantityInput(formatter, 'g', isCorrection ? batch.wasteG : undefined),
+    pourDate: isCorrection ? batch.pourDate : today,
+    cureDays: String(batch.cureDays),
+    usesCurrentRecipe: false,
+    edits: storedEdits,
   });
-  const pour = schema.safeParse(values).data;
-  const previewTables = useCommandPreview(command, pour && { id, ...pour });
-  const poured = previewTables && getProducedBatch(previewTables, id);
+  const { usesCurrentRecipe } = values;
+  const { formulaMaterialIds, createPourInput } = createPourMapper(
+    tables,
+    batch,
+    usesCurrentRecipe,
+  );
+  const parsed = schema.safeParse(values).data;
+  const previewTables = useCommandPreview(command, parsed && createPourInput(parsed));
+  const preview = previewTables && describeRecordedPour(previewTables, id);
+  const lastPreview = useLastDefined(preview);
 
-  async function savePour(fields: z.output<typeof schema>) {
-    const change = await submitStockCommand(
-      command,
-      { id, ...fields },
-      {
-        navigate: () => router.dismissTo(`/batches/${id}`),
-        message: isCorrection ? 'Pour corrected' : 'Pour saved',
-        errorFields: {
-          count_below_used: 'actualCount',
-          future_date: 'pourDate',
-          pour_after_use: 'pourDate',
-        },
+  async function savePour(fields: PourFields) {
+    const getEditIndex = (materialId: unknown) =>
+      fields.edits.findIndex((edit) => edit.materialId === materialId);
+    const change = await submitStockCommand(command, createPourInput(fields), {
+      navigate: () => router.dismissTo(`/batches/${id}`),
+      message: isCorrection ? 'Pour corrected' : 'Pour saved',
+      errorFields: {
+        count_below_used: 'actualCount',
+        future_date: 'pourDate',
+        pour_after_use: 'pourDate',
+        fractional_vessel: ({ materialId }) => `edits.${getEditIndex(materialId)}.quantity`,
+        unit_mismatch: ({ substituteId }) => `edits.${getEditIndex(substituteId)}.materialId`,
       },
-    );
+    });
     if (change && !isCorrection) void offerCureReminder();
+  }
+
+  function toggleRecipeSource() {
+    form.setValue('edits', usesCurrentRecipe ? storedEdits : []);
+    form.setValue('usesCurrentRecipe', !usesCurrentRecipe, { shouldDirty: true });
   }
 
   return (
@@ -85,10 +100,8 @@ export function PourEditor({ batch }: { batch: Batch }) {
       notice={describeAbsorbingCounts(tables, previewTables)}
       saveLabel={isCorrection ? 'Save' : 'Mark poured'}
       summary={{
-        label: findCostOmissions(poured?.recipeSnapshot)
-          ? INCOMPLETE_COST_LABEL
-          : 'Cost per candle',
-        value: poured && formatter.formatCurrency(poured.unitCost),
+        label: preview?.omissions ? INCOMPLETE_COST_LABEL : 'Cost per candle',
+        value: preview && formatter.formatCurrency(preview.unitCost),
       }}
       onSave={savePour}
     >
@@ -101,22 +114,31 @@ export function PourEditor({ batch }: { batch: Batch }) {
           hint="Spills and what stayed in the pot."
         />
         <DateField control={control} name="pourDate" label="Pour date" />
+        {!isCorrection && batch.pourDate < today && values.pourDate !== batch.pourDate && (
+          <TextButton
+            label={`Poured on ${formatDate(batch.pourDate)}, as planned`}
+            onPress={() => form.setValue('pourDate', batch.pourDate, { shouldDirty: true })}
+          />
+        )}
+        {isCorrection && (
+          <Disclosure label="Change cure days">
+            <CountField control={control} name="cureDays" label="Cure days" />
+          </Disclosure>
+        )}
       </Card>
+      <PourLineFields form={form} formulaMaterialIds={formulaMaterialIds} preview={lastPreview} />
       {isCorrection && (
         <Banner
           accent="primary"
-          message="Stock and cost are worked out again with the recipe saved with this batch, at the prices of its date."
-        />
-      )}
-      {!isCorrection && pour && poured && (
-        <NeedsList
-          title="Taken from stock"
-          preview={previewPour(tables, {
-            batchId: id,
-            recipe: getRow(tables, 'recipes', batch.recipeId),
-            count: pour.actualCount,
-            wasteG: pour.wasteG,
-          })}
+          message={
+            usesCurrentRecipe
+              ? 'These lines follow today’s recipe and densities, at the prices of the pour date.'
+              : 'These lines follow the recipe saved with this batch, at the prices of the pour date.'
+          }
+          action={{
+            label: usesCurrentRecipe ? 'Use the saved recipe' : 'Use the current recipe',
+            onPress: toggleRecipeSource,
+          }}
         />
       )}
     </EditorScreen>

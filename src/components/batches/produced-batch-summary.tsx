@@ -15,6 +15,7 @@ import { FigureCard, Section } from '../ui';
 import { formatCureProgress, getStatusBadge } from './batch-item';
 import { BatchSales } from './batch-sales';
 import { BatchUnitCounts, BatchWriteOffs } from './batch-units';
+import { PourDifferences } from './pour-differences';
 import { StatusSteps } from './status-steps';
 
 export function ProducedBatchSummary({ batch }: { batch: ProducedBatch }) {
@@ -32,7 +33,7 @@ export function ProducedBatchSummary({ batch }: { batch: ProducedBatch }) {
         label="Cost per candle"
         value={formatCurrency(batch.unitCost)}
         caption={caption}
-        badge={getStatusBadge(batch.status)}
+        badge={getStatusBadge(batch)}
       >
         <StatusSteps batch={batch} />
       </FigureCard>
@@ -51,6 +52,7 @@ export function ProducedBatchSummary({ batch }: { batch: ProducedBatch }) {
           />
         </Section>
       )}
+      <PourDifferences batch={batch} />
       <BatchSales batch={batch} />
       <BatchWriteOffs batch={batch} />
     </>

@@ -1,19 +1,23 @@
-import type { Batch } from '@/domain';
+import type { ProducedBatch } from '@/domain';
+import { getBatchStatusLabel } from '@/messages/batch-messages';
 import { BATCH_STATUS_LABELS } from '@/messages/labels';
 
 import { AppText, Column, RatioBar, Row } from '../ui';
 
-const STEP_STATUSES = ['planned', 'poured', 'cured', 'sold_out'] as const;
-
-export function StatusSteps({ batch }: { batch: Batch }) {
-  const currentIndex = STEP_STATUSES.findIndex((status) => status === batch.status);
+export function StatusSteps({ batch }: { batch: ProducedBatch }) {
+  const steps = [
+    { status: 'planned', isReached: true },
+    { status: 'poured', isReached: true },
+    { status: 'cured', isReached: batch.curedDate !== undefined },
+    { status: 'sold_out', isReached: batch.status === 'sold_out' },
+  ] as const;
   return (
     <Row aria-hidden gap="xs" align="flex-start">
-      {STEP_STATUSES.map((status, index) => (
-        <Column key={status} gap="xs" isFlexible>
-          <RatioBar ratio={index <= currentIndex ? 1 : 0} />
-          <AppText variant={index === currentIndex ? 'label' : 'caption'}>
-            {BATCH_STATUS_LABELS[status]}
+      {steps.map(({ status, isReached }) => (
+        <Column key={status} testID={isReached ? 'reached-step' : undefined} gap="xs" isFlexible>
+          <RatioBar ratio={Number(isReached)} />
+          <AppText variant={status === batch.status ? 'label' : 'caption'}>
+            {status === batch.status ? getBatchStatusLabel(batch) : BATCH_STATUS_LABELS[status]}
           </AppText>
         </Column>
       ))}

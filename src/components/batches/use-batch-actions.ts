@@ -10,7 +10,9 @@ import {
   type BatchStatus,
 } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
+import { useFormatter } from '@/hooks/use-formatter';
 import { usePaywall } from '@/hooks/use-paywall';
+import { describeCancellation } from '@/messages/batch-messages';
 import { formatCount } from '@/messages/phrases';
 
 import type { MenuAction } from '../ui';
@@ -18,7 +20,8 @@ import { useCureReminderOffer } from './use-cure-reminder-offer';
 
 /** Returns the actions that the batch's status allows. The first is its next step. */
 export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
-  const { overlays } = useRuntime();
+  const { overlays, records } = useRuntime();
+  const formatter = useFormatter();
   const { openLimitedEditor } = usePaywall();
   const runCommand = useCommand();
   const { id, status } = batch;
@@ -42,9 +45,11 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
     const cancelAction = { value: 'cancel', label: 'Cancel batch', variant: 'danger' } as const;
     const choice = await overlays.showDialog({
       title: 'Cancel this batch?',
-      message: hasUsedMaterials
-        ? 'Its materials return to stock, as if it had never been poured. If the candles were ruined, write them off instead.'
-        : 'It stays in your list as cancelled. Your materials don’t change.',
+      ...describeCancellation(
+        batch,
+        { previous: records.getTables(), next: records.previewCommand(cancelBatch, { id }) },
+        formatter,
+      ),
       actions: hasUsedMaterials
         ? [{ value: 'write_off', label: 'Write off instead', variant: 'tinted' }, cancelAction]
         : [cancelAction],
@@ -84,6 +89,7 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
     { label: 'Mark sold out', onPress: confirmSoldOut },
     edit,
     makeAgain,
+    openRecipe,
     remind,
     ...cancel,
   ];

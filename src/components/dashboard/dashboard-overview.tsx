@@ -60,6 +60,10 @@ export const DashboardOverview = memo(function DashboardOverview() {
           <EmptyView {...NO_MATERIALS} />
           <ItemGroup>
             <ValueRow
+              title="Calculator: what to weigh"
+              onPress={() => router.push('/calculator')}
+            />
+            <ValueRow
               title="Choose your currency and units"
               onPress={() => router.push('/settings')}
             />

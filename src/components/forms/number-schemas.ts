@@ -9,6 +9,7 @@ import {
   getDisplayUnit,
   getMaxDecimals,
   listCompatibleUnits,
+  PER_CANDLE_DECIMALS,
   type InputUnit,
   type StockUnit,
 } from '@/lib/units';
@@ -105,17 +106,23 @@ export function createNumberSchemas(formatter: NumberFormatter) {
   function readQuantity(
     { text, unit, storedQuantity }: QuantityInput,
     range: NumericRange,
+    decimalCount?: number,
   ): ReadResult<number> {
     if (storedQuantity !== undefined && storedQuantity >= range.min && storedQuantity <= range.max)
       return { value: storedQuantity };
     return readNumber(text, {
       range,
-      maxDecimals: getMaxDecimals(unit),
+      maxDecimals: decimalCount ?? getMaxDecimals(unit),
       affixes: [`${unit}s`, unit],
-      convertValue: (value) => convertToStockUnit(value, unit),
+      convertValue: (value) => convertToStockUnit(value, unit, decimalCount),
       formatBound: (value) => `${formatter.formatQuantityInput(value, unit)} ${unit}`,
     });
   }
+
+  const createOptionalQuantitySchema = (range: NumericRange) =>
+    createReaderSchema<QuantityInput, number | undefined>((input) =>
+      input.text.trim() ? readQuantity(input, range) : ABSENT,
+    );
 
   return {
     amount: createReaderSchema((text: string) => readAmount(text, RANGES.amount)),
@@ -134,6 +141,23 @@ export function createNumberSchemas(formatter: NumberFormatter) {
     ),
     quantityOrZero: createReaderSchema((input: QuantityInput) =>
       readQuantity({ ...input, text: input.text.trim() || '0' }, RANGES.quantity),
+    ),
+    quantityPerCandle: createReaderSchema((input: QuantityInput) =>
+      readQuantity(input, RANGES.quantityPerCandle, PER_CANDLE_DECIMALS),
+    ),
+    optionalQuantity: createOptionalQuantitySchema(RANGES.quantity),
+    optionalPositiveQuantity: createOptionalQuantitySchema(RANGES.positiveQuantity),
+    parts: createReaderSchema((text: string) => readPercent(text, RANGES.parts)),
+    waterFactor: createReaderSchema((text: string) =>
+      readNumber(text, { range: RANGES.waterFactor, maxDecimals: 3 }),
+    ),
+    burnHours: createReaderSchema((text: string) =>
+      readNumber(text, { range: RANGES.burnHours, maxDecimals: 2, affixes: ['hours', 'h'] }),
+    ),
+    optionalTemperature: createReaderSchema<string, number | undefined>((text) =>
+      text.trim()
+        ? readNumber(text, { range: RANGES.temperature, maxDecimals: 1, affixes: ['°'] })
+        : ABSENT,
     ),
     density: createReaderSchema((text: string) =>
       readNumber(text, { range: RANGES.density, maxDecimals: 3 }),

@@ -10,10 +10,12 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { stringify } from 'safe-stable-stringify';
 import * as z from 'zod/mini';
 
 import { useRuntime } from '@/context/runtime';
 import type { Command, DomainErrorCode, DomainErrorParameters, TableChange } from '@/domain';
+import { useChangeEffect } from '@/hooks/use-change-effect';
 import { useCommand, type CommandOptions } from '@/hooks/use-command';
 import { useOrderQuestion } from '@/hooks/use-order-question';
 import { describeError } from '@/messages/error-messages';
@@ -53,6 +55,19 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
 
   useWatch({ control: form.control });
   const values = form.getValues();
+
+  // Untouched fields follow the stored record, so that saving cannot overwrite an edit made meanwhile.
+  useChangeEffect(JSON.stringify(defaultValues), (previousText) => {
+    const previous: FieldValues = JSON.parse(previousText);
+    const editedEntries = Object.entries(form.getValues()).filter(
+      ([name, value]) => stringify(value) !== stringify(previous[name]),
+    );
+    form.reset(defaultValues);
+    form.reset(
+      { ...defaultValues, ...Object.fromEntries(editedEntries) },
+      { keepDefaultValues: true },
+    );
+  });
 
   // An error can have its cause in another field, so any change validates the fields that show one.
   useEffect(

@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { getStockHistory, removeMaterial, setMaterialArchived, type Material } from '@/domain';
+import {
+  getStockHistory,
+  listRecipesUsingMaterial,
+  removeMaterial,
+  setMaterialArchived,
+  type Material,
+} from '@/domain';
 import { useArchiving } from '@/hooks/use-archiving';
 import { useCommand } from '@/hooks/use-command';
 import { usePaywall } from '@/hooks/use-paywall';
@@ -24,16 +30,18 @@ export function MaterialDetail({ material }: { material: Material }) {
     [tables, id],
   );
 
-  function deleteMaterial() {
-    if (
-      runCommand(
-        removeMaterial,
-        { id },
-        { message: 'Material deleted', canUndo: true, closesScreen: true, onError: offerArchive },
-      )
-    )
-      navigateBack();
-  }
+  const deleteMaterial = () =>
+    runCommand(
+      removeMaterial,
+      { id },
+      {
+        message: 'Material deleted',
+        canUndo: true,
+        closesScreen: true,
+        onSuccess: navigateBack,
+        onError: offerArchive,
+      },
+    );
 
   return (
     <ListScreen
@@ -55,6 +63,14 @@ export function MaterialDetail({ material }: { material: Material }) {
                 onPress: () =>
                   openLimitedEditor('reminder_limit', `/reminders/new?materialId=${id}`),
               },
+              ...(listRecipesUsingMaterial(tables, id).length > 0
+                ? [
+                    {
+                      label: 'Replace in recipes',
+                      onPress: () => router.push(`/materials/${id}/replace`),
+                    },
+                  ]
+                : []),
               archiveAction,
               { label: 'Delete', variant: 'danger', onPress: deleteMaterial },
             ]}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 
-import type { MaterialCategory } from '@/domain';
+import type { Material, MaterialCategory } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { sortByName } from '@/lib/text-search';
@@ -15,6 +15,7 @@ interface MaterialPickerFieldProps<Values extends FieldValues> extends PickerBin
   initialCategory?: MaterialCategory;
   /** A material created for a purchase is not asked for opening stock, which the purchase would repeat. */
   isForPurchase?: boolean;
+  isSelectable?(material: Material): boolean;
 }
 
 /** Offers active materials, plus the selected one even if it was archived or recategorized. */
@@ -22,6 +23,7 @@ export function MaterialPickerField<Values extends FieldValues>({
   category,
   initialCategory = category,
   isForPurchase,
+  isSelectable,
   ...binding
 }: MaterialPickerFieldProps<Values>) {
   const { materials } = useTables();
@@ -33,14 +35,16 @@ export function MaterialPickerField<Values extends FieldValues>({
         .filter(
           (material) =>
             material.id === selectedId ||
-            (!material.archived && (!category || material.category === category)),
+            (!material.archived &&
+              (!category || material.category === category) &&
+              (isSelectable?.(material) ?? true)),
         )
         .map(({ id, name, onHand, displayUnit }) => ({
           value: id,
           label: name,
           caption: `${formatInUnit(onHand, displayUnit)} on hand`,
         })),
-    [materials, selectedId, category, formatInUnit],
+    [materials, selectedId, category, isSelectable, formatInUnit],
   );
   return (
     <PickerField

@@ -9,17 +9,17 @@ import type { RecipeFormApi } from './recipe-form';
 export function ExtraFields({ form }: { form: RecipeFormApi }) {
   const { control } = form;
   const { createInput, changeMaterial } = useMaterialUnit('weighing');
-  const { fields, append, remove } = useFieldArray({ control, name: 'formula.extras' });
+  const { fields, append, remove } = useFieldArray({ control, name: 'extras' });
   return (
     <Section title="Wick, dye, label and more">
       <Card>
         {fields.map((field, index) => {
-          const quantityName = `formula.extras.${index}.qtyPerUnit` as const;
+          const quantityName = `extras.${index}.qtyPerUnit` as const;
           return (
             <Column key={field.id} gap="sm">
               <MaterialPickerField
                 control={control}
-                name={`formula.extras.${index}.materialId`}
+                name={`extras.${index}.materialId`}
                 label={`Component ${index + 1}`}
                 initialCategory="wick"
                 isInitiallyOpen={field.materialId === ''}

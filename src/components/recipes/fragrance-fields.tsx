@@ -1,47 +1,37 @@
-import { splitFillWeight } from '@/domain';
+import { calculateWeighOut } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { NumberField, useNumberSchemas } from '../forms';
-import { MaterialPickerField } from '../inventory/material-picker-field';
 import { Card, ItemGroup, Section, ValueRow } from '../ui';
+import { OilFields } from './oil-fields';
 import type { RecipeFormApi } from './recipe-form';
 
 export function FragranceFields({ form }: { form: RecipeFormApi }) {
   const { formatQuantity } = useFormatter();
   const numbers = useNumberSchemas();
-  const fillWeightG = numbers.positiveQuantity.safeParse(
-    form.getValues('formula.fillWeightG'),
-  ).data;
-  const fragranceLoadPct = numbers.fragranceLoad.safeParse(
-    form.getValues('formula.fragranceLoadPct'),
-  ).data;
+  const fillWeightG = numbers.positiveQuantity.safeParse(form.getValues('fillWeightG')).data;
+  const fragranceLoadPct = numbers.fragranceLoad.safeParse(form.getValues('fragranceLoadPct')).data;
   const weights =
     fillWeightG !== undefined &&
     fragranceLoadPct !== undefined &&
-    splitFillWeight({ fillWeightG, fragranceLoadPct });
+    calculateWeighOut({ fillWeightG, fragranceLoadPct });
   return (
     <Section title="Fragrance">
       <Card>
-        <MaterialPickerField
-          control={form.control}
-          name="formula.fragranceMaterialId"
-          label="Fragrance"
-          category="fragrance"
-          isOptional
-        />
+        <OilFields control={form.control} />
         <NumberField
           control={form.control}
-          name="formula.fragranceLoadPct"
+          name="fragranceLoadPct"
           label="Fragrance load"
           suffix="%"
           hint="Percent of the wax weight, from 0 to 15."
         />
         {weights && (
           <ItemGroup>
-            <ValueRow title="Wax per candle" value={formatQuantity(weights.waxG.toNumber(), 'g')} />
+            <ValueRow title="Wax per candle" value={formatQuantity(weights.waxG, 'g')} />
             <ValueRow
               title="Fragrance per candle"
-              value={formatQuantity(weights.fragranceG.toNumber(), 'g')}
+              value={formatQuantity(weights.fragranceG, 'g')}
             />
           </ItemGroup>
         )}

@@ -1,25 +1,37 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod/mini';
 
-import { calculateSuggestedPrice } from '@/domain';
+import {
+  calculatePriceMargin,
+  calculateSuggestedPrice,
+  DEFAULT_PRICING,
+  saveSettings,
+} from '@/domain';
+import { useCommand } from '@/hooks/use-command';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useTables } from '@/hooks/use-tables';
 import type { MinorUnits } from '@/lib/decimal';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
+import { formatMargin } from '@/messages/phrases';
 
 import { AmountField, NumberField, useNumberSchemas } from '../forms';
 import { Banner, Button, FieldRow, ItemGroup, ValueRow } from '../ui';
 
 interface PriceHelperProps {
-  unitCost: MinorUnits;
+  /** Absent while the recipe's fields are invalid. */
+  unitCost: MinorUnits | undefined;
+  ownPrice: MinorUnits | undefined;
   isCostIncomplete: boolean;
   onAccept(price: MinorUnits): void;
 }
 
-/** Has its own form, because its inputs are not stored and must not block saving the recipe. */
-export function PriceHelper({ unitCost, isCostIncomplete, onAccept }: PriceHelperProps) {
-  const { formatCurrency } = useFormatter();
+/** Has its own form, because its inputs are a setting and must not block saving the recipe. */
+export function PriceHelper({ unitCost, ownPrice, isCostIncomplete, onAccept }: PriceHelperProps) {
+  const { pricing = DEFAULT_PRICING } = useTables().settings;
+  const runCommand = useCommand();
+  const { formatCurrency, formatAmountInput, formatNumberInput } = useFormatter();
   const { amountOrZero, percentOrZero } = useNumberSchemas();
   const schema = useMemo(
     () =>
@@ -34,10 +46,21 @@ export function PriceHelper({ unitCost, isCostIncomplete, onAccept }: PriceHelpe
   const { control } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
-    defaultValues: { marginPercent: '50', labor: '', feePercent: '', fixedFee: '' },
+    defaultValues: {
+      marginPercent: formatNumberInput(pricing.marginPercent),
+      labor: formatAmountInput(pricing.labor || undefined),
+      feePercent: pricing.feePercent ? formatNumberInput(pricing.feePercent) : '',
+      fixedFee: formatAmountInput(pricing.fixedFee || undefined),
+    },
   });
   const input = schema.safeParse(useWatch({ control })).data;
-  const price = input && calculateSuggestedPrice({ ...input, unitCost });
+  const costs = input && unitCost !== undefined ? { ...input, unitCost } : undefined;
+  const price = costs && calculateSuggestedPrice(costs);
+  const storeInput = useEffectEvent(() => {
+    if (input && JSON.stringify(input) !== JSON.stringify(pricing))
+      runCommand(saveSettings, { pricing: input }, { isSilent: true });
+  });
+  useEffect(() => () => storeInput(), []);
   return (
     <>
       <FieldRow>
@@ -48,7 +71,7 @@ export function PriceHelper({ unitCost, isCostIncomplete, onAccept }: PriceHelpe
         <NumberField control={control} name="feePercent" label="Selling fee" suffix="%" />
         <AmountField control={control} name="fixedFee" label="Fixed fee" />
       </FieldRow>
-      {input && price === undefined && (
+      {costs && price === undefined && (
         <Banner message="Margin and selling fee must add up to less than 100%." />
       )}
       {price !== undefined && (
@@ -61,6 +84,13 @@ export function PriceHelper({ unitCost, isCostIncomplete, onAccept }: PriceHelpe
               value={formatCurrency(price)}
               valueCaption={isCostIncomplete ? INCOMPLETE_COST_LABEL : undefined}
             />
+            {costs && ownPrice ? (
+              <ValueRow
+                title={`At your ${formatCurrency(ownPrice)}`}
+                caption="After labor and fees"
+                value={formatMargin(calculatePriceMargin(ownPrice, costs))}
+              />
+            ) : null}
           </ItemGroup>
           <Button label="Use this price" variant="tinted" onPress={() => onAccept(price)} />
         </>

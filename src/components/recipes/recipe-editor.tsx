@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { useMemo, useState } from 'react';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import {
@@ -21,6 +21,7 @@ import {
   QuantityField,
   TextInputField,
   useEditor,
+  useNumberSchemas,
 } from '../forms';
 import { MaterialPickerField } from '../inventory/material-picker-field';
 import { useMaterialUnit } from '../inventory/use-material-unit';
@@ -29,16 +30,16 @@ import { CostLines, CostOmissionsBanner } from './cost-lines';
 import { ExtraFields } from './extra-fields';
 import { FragranceFields } from './fragrance-fields';
 import { ProductionLimitRow } from './production-limit-row';
-import { createRecipeSchema } from './recipe-form';
-import { RecipeHistory } from './recipe-history';
-import { RecipeMenu } from './recipe-menu';
+import { createFormulaSchema, createRecipeSchema, EMPTY_OIL } from './recipe-form';
 import { RecipePriceFields } from './recipe-price-fields';
 import { WaxBlendFields } from './wax-blend-fields';
 
 interface RecipeEditorProps {
   recipe?: Recipe;
   /** `source` is a recipe to duplicate. */
-  prefill?: { newId?: string; name?: string; source?: Recipe };
+  prefill?: { newId?: string; name?: string; source?: Recipe } & Partial<
+    Pick<Recipe, 'fillWeightG' | 'fragranceLoadPct'>
+  >;
 }
 
 const COPY_SUFFIX = ' copy';
@@ -52,40 +53,40 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
   const copyName =
     prefill?.source &&
     prefill.source.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-  const [firstWax, secondWax] = tables.materials.filter(
-    ({ category, archived }) => category === 'wax' && !archived,
-  );
-  const waxes = source?.waxes ?? [
-    { materialId: firstWax && !secondWax ? firstWax.id : '', percent: 100 },
-  ];
-  const { form, control, schema, values, submitCommand } = useEditor(createRecipeSchema, {
+  const [defaultWaxId] = useState(() => {
+    const [first, second] = tables.materials.filter(
+      ({ category, archived }) => category === 'wax' && !archived,
+    );
+    return first && !second ? first.id : '';
+  });
+  const { fillWeightG, fragranceLoadPct } = source ?? prefill ?? {};
+  const { form, control, values, submitCommand } = useEditor(createRecipeSchema, {
     name: recipe?.name ?? copyName ?? prefill?.name ?? '',
-    formula: {
-      vesselMaterialId: source?.vesselMaterialId ?? '',
-      fillWeightG: createQuantityInput(formatter, 'g', source?.fillWeightG),
-      waxes: waxes.map(({ materialId, percent }) => ({
+    vesselMaterialId: source?.vesselMaterialId ?? '',
+    fillWeightG: createQuantityInput(formatter, 'g', fillWeightG),
+    waxes: (source?.waxes ?? [{ materialId: defaultWaxId, percent: 100 }]).map(
+      ({ materialId, percent }) => ({
         materialId,
         percent: formatter.formatNumberInput(percent),
-      })),
-      fragranceMaterialId: source?.fragrances[0]?.materialId ?? '',
-      fragranceLoadPct: source ? formatter.formatNumberInput(source.fragranceLoadPct) : '',
-      extras: (source?.extras ?? []).map(({ materialId, qtyPerUnit }) => ({
-        materialId,
-        qtyPerUnit: createInput(materialId, qtyPerUnit),
-      })),
-    },
+      }),
+    ),
+    fragrances: source?.fragrances.length
+      ? source.fragrances.map(({ materialId, parts }) => ({
+          materialId,
+          parts: formatter.formatNumberInput(parts),
+        }))
+      : [EMPTY_OIL],
+    fragranceLoadPct:
+      fragranceLoadPct === undefined ? '' : formatter.formatNumberInput(fragranceLoadPct),
+    extras: (source?.extras ?? []).map(({ materialId, qtyPerUnit }) => ({
+      materialId,
+      qtyPerUnit: createInput(materialId, qtyPerUnit),
+    })),
     defaultPrice: formatter.formatAmountInput(source?.defaultPrice),
     notes: source?.notes ?? '',
   });
-  const createFormula = ({
-    fragranceMaterialId,
-    ...fields
-  }: z.output<typeof schema>['formula']) => ({
-    ...fields,
-    fragrances: fragranceMaterialId ? [{ materialId: fragranceMaterialId, parts: 1 }] : [],
-  });
-  const formulaFields = schema.shape.formula.safeParse(values.formula).data;
-  const formula = formulaFields && createFormula(formulaFields);
+  const numbers = useNumberSchemas();
+  const formula = useMemo(() => createFormulaSchema(numbers), [numbers]).safeParse(values).data;
   const isCostable =
     formula &&
     calculateBlendTotal(formula.waxes) === 100 &&
@@ -104,14 +105,13 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
       onSave={(fields) =>
         submitCommand(
           saveRecipe,
-          { id, ...fields, ...createFormula(fields.formula) },
+          { id, ...fields },
           {
             message: 'Recipe saved',
             errorFields: { wax_blend_total: 'root.blend', duplicate_name: 'name' },
           },
         )
       }
-      headerActions={recipe && <RecipeMenu recipe={recipe} submitCommand={submitCommand} />}
     >
       <Card>
         <NameField
@@ -124,14 +124,14 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
         />
         <MaterialPickerField
           control={control}
-          name="formula.vesselMaterialId"
+          name="vesselMaterialId"
           label="Vessel"
           category="vessel"
           isOptional
         />
         <QuantityField
           control={control}
-          name="formula.fillWeightG"
+          name="fillWeightG"
           label="Fill weight"
           hint="Wax and fragrance together, for one candle."
         />
@@ -150,7 +150,6 @@ export function RecipeEditor({ recipe, prefill }: RecipeEditorProps) {
       <Card>
         <TextInputField control={control} name="notes" label="Notes (optional)" multiline />
       </Card>
-      {recipe && <RecipeHistory recipeId={id} />}
     </EditorScreen>
   );
 }

@@ -9,38 +9,51 @@ import {
   type NumberSchemas,
 } from '../forms';
 
-export function createRecipeSchema(numbers: NumberSchemas) {
+/** A line without an oil is dropped, so that one empty picker can stand for no fragrance. */
+export function createOilsSchema(numbers: NumberSchemas) {
+  return z.pipe(
+    z.array(z.object({ materialId: z.string(), parts: numbers.parts })),
+    z.transform((oils) => oils.filter(({ materialId }) => materialId !== '')),
+  );
+}
+
+export const EMPTY_OIL = { materialId: '', parts: '1' };
+
+export function createFormulaSchema(numbers: NumberSchemas) {
   return z.object({
-    name: nameInputSchema,
-    formula: z
-      .object({
-        vesselMaterialId: optionalSelectionSchema,
-        fillWeightG: numbers.positiveQuantity,
-        waxes: z.array(
-          z.object({
-            materialId: createSelectionSchema('Choose a wax.'),
-            percent: numbers.waxPercent,
-          }),
-        ),
-        fragranceMaterialId: optionalSelectionSchema,
-        fragranceLoadPct: numbers.fragranceLoad,
-        extras: z.array(
-          z.object({
-            materialId: createSelectionSchema('Choose a material.'),
-            qtyPerUnit: numbers.positiveQuantity,
-          }),
-        ),
-      })
-      .check(
-        z.refine(
-          ({ fragranceMaterialId, fragranceLoadPct }) =>
-            !fragranceMaterialId || fragranceLoadPct > 0,
-          { path: ['fragranceLoadPct'], message: 'Enter the load, or set the fragrance to None.' },
-        ),
-      ),
-    defaultPrice: numbers.optionalAmount,
-    notes: noteInputSchema,
+    vesselMaterialId: optionalSelectionSchema,
+    fillWeightG: numbers.positiveQuantity,
+    waxes: z.array(
+      z.object({ materialId: createSelectionSchema('Choose a wax.'), percent: numbers.waxPercent }),
+    ),
+    fragrances: createOilsSchema(numbers),
+    fragranceLoadPct: numbers.fragranceLoad,
+    extras: z.array(
+      z.object({
+        materialId: createSelectionSchema('Choose a material.'),
+        qtyPerUnit: numbers.quantityPerCandle,
+      }),
+    ),
   });
+}
+
+export function createRecipeSchema(numbers: NumberSchemas) {
+  return z
+    .object({
+      name: nameInputSchema,
+      ...createFormulaSchema(numbers).shape,
+      defaultPrice: numbers.optionalAmount,
+      notes: noteInputSchema,
+    })
+    .check(
+      z.refine(
+        ({ fragrances, fragranceLoadPct }) => fragrances.length === 0 || fragranceLoadPct > 0,
+        {
+          path: ['fragranceLoadPct'],
+          message: 'Enter the load, or set the fragrance to None.',
+        },
+      ),
+    );
 }
 
 type RecipeSchema = ReturnType<typeof createRecipeSchema>;

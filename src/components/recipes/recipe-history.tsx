@@ -1,30 +1,31 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 
-import { findCostOmissions, isProduced } from '@/domain';
+import { findCostOmissions, listRecipeBatches } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
+import { formatTemperatures } from '@/messages/batch-messages';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 import { joinCaption } from '@/messages/phrases';
 
 import { ExpandableGroup, ListItem, Section } from '../ui';
 
-export const RecipeHistory = memo(function RecipeHistory({ recipeId }: { recipeId: string }) {
+export function RecipeHistory({ recipeId }: { recipeId: string }) {
   const { formatCurrency } = useFormatter();
-  const batches = useTables()
-    .batches.filter(isProduced)
-    .filter((batch) => batch.recipeId === recipeId);
+  const batches = listRecipeBatches(useTables(), recipeId);
   if (batches.length === 0) return null;
   return (
     <Section title="Past batches" value={String(batches.length)}>
       <ExpandableGroup
-        items={batches.toReversed()}
+        items={batches}
         renderItem={(batch) => (
           <ListItem
             key={batch.id}
             title={joinCaption(`#${batch.batchNumber}`, formatDate(batch.pourDate))}
-            caption={batch.rating ? `Rated ${batch.rating} of 5` : 'Not rated'}
+            caption={joinCaption(
+              formatTemperatures(batch.temperatures),
+              batch.rating ? `Rated ${batch.rating} of 5` : 'Not rated',
+            )}
             note={batch.resultNotes}
             value={formatCurrency(batch.unitCost)}
             valueCaption={
@@ -36,4 +37,4 @@ export const RecipeHistory = memo(function RecipeHistory({ recipeId }: { recipeI
       />
     </Section>
   );
-});
+}

@@ -1,19 +1,37 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { calculateRecipeCosting, findRow, type Recipe } from '@/domain';
+import {
+  calculatePriceMargin,
+  calculateRecipeCosting,
+  getCandleStock,
+  listRecipeSizes,
+  type Recipe,
+} from '@/domain';
+import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePaywall } from '@/hooks/use-paywall';
 import { useTables } from '@/hooks/use-tables';
 import { filterByQuery, sortByName } from '@/lib/text-search';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
-import { joinCaption } from '@/messages/phrases';
+import { describeRecipeSize, formatMargin, joinCaption } from '@/messages/phrases';
 
-import { createArchiveSections, ListItem, ListScreen, NO_MATCHES, SearchBox } from '../ui';
+import {
+  createArchiveSections,
+  IconAction,
+  ListItem,
+  ListScreen,
+  NO_MATCHES,
+  SearchBox,
+  TextButton,
+} from '../ui';
 
 function RecipeListItem({ recipe }: { recipe: Recipe }) {
   const tables = useTables();
-  const { formatCurrency, formatQuantity } = useFormatter();
+  const formatter = useFormatter();
+  const { formatCurrency } = formatter;
+  const { defaultPrice } = recipe;
+  const { ready } = getCandleStock(tables, recipe.id, useToday());
   const { unitCost, omissions } = useMemo(
     () => calculateRecipeCosting(tables, recipe),
     [tables, recipe],
@@ -22,10 +40,11 @@ function RecipeListItem({ recipe }: { recipe: Recipe }) {
     <ListItem
       icon="book"
       title={recipe.name}
-      caption={joinCaption(
-        findRow(tables, 'materials', recipe.vesselMaterialId)?.name ?? 'No vessel',
-        formatQuantity(recipe.fillWeightG, 'g'),
-      )}
+      caption={`${describeRecipeSize(tables, recipe, formatter)}\n${joinCaption(
+        defaultPrice !== undefined && formatCurrency(defaultPrice),
+        formatMargin(calculatePriceMargin(defaultPrice ?? 0, { unitCost })),
+        `${ready}\u00a0ready`,
+      )}`}
       value={formatCurrency(unitCost)}
       valueColor={omissions ? 'warning' : 'text'}
       valueCaption={omissions ? INCOMPLETE_COST_LABEL : 'cost each'}
@@ -47,6 +66,22 @@ export function RecipeList() {
     <ListScreen
       title="Recipes"
       placement="tab"
+      headerActions={
+        <>
+          {listRecipeSizes(tables).length > 0 && (
+            <TextButton
+              label="New scent"
+              onPress={() => openLimitedEditor('recipe_limit', '/recipes/new-scent')}
+            />
+          )}
+          <IconAction
+            icon="calculator"
+            accent="primary"
+            label="Calculator"
+            onPress={() => router.push('/calculator')}
+          />
+        </>
+      }
       header={
         recipes.length > 0 && <SearchBox label="Search recipes" query={query} onChange={setQuery} />
       }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { calculateRecipeCosting } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { AmountField } from '../forms';
+import { AmountField, useNumberSchemas } from '../forms';
 import { Button, Card, Section } from '../ui';
 import { PriceHelper } from './price-helper';
 import type { RecipeFormApi } from './recipe-form';
@@ -16,6 +16,7 @@ export function RecipePriceFields({
   costing?: ReturnType<typeof calculateRecipeCosting>;
 }) {
   const { formatAmountInput } = useFormatter();
+  const { optionalAmount } = useNumberSchemas();
   const [isHelperOpen, setIsHelperOpen] = useState(false);
   return (
     <Section title="Price">
@@ -34,10 +35,11 @@ export function RecipePriceFields({
             onPress={() => setIsHelperOpen(true)}
           />
         )}
-        {costing && isHelperOpen && (
+        {isHelperOpen && (
           <PriceHelper
-            unitCost={costing.unitCost}
-            isCostIncomplete={costing.omissions !== undefined}
+            unitCost={costing?.unitCost}
+            ownPrice={optionalAmount.safeParse(form.getValues('defaultPrice')).data}
+            isCostIncomplete={costing?.omissions !== undefined}
             onAccept={(price) => {
               form.setValue('defaultPrice', formatAmountInput(price), {
                 shouldDirty: true,

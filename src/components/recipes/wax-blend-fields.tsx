@@ -12,11 +12,11 @@ export function WaxBlendFields({ form }: { form: RecipeFormApi }) {
   const { control } = form;
   const { formatNumber, formatNumberInput } = useFormatter();
   const { waxPercent } = useNumberSchemas();
-  const { fields, append, remove } = useFieldArray({ control, name: 'formula.waxes' });
+  const { fields, append, remove } = useFieldArray({ control, name: 'waxes' });
   const blendError = useFormState({ control }).errors.root?.blend?.message;
   const blendTotal = calculateBlendTotal(
     form
-      .getValues('formula.waxes')
+      .getValues('waxes')
       .map(({ percent }) => ({ percent: waxPercent.safeParse(percent).data ?? 0 })),
   );
 
@@ -27,7 +27,7 @@ export function WaxBlendFields({ form }: { form: RecipeFormApi }) {
           <Column key={field.id} gap="sm">
             <MaterialPickerField
               control={control}
-              name={`formula.waxes.${index}.materialId`}
+              name={`waxes.${index}.materialId`}
               label={index === 0 ? 'Wax' : `Wax ${index + 1}`}
               category="wax"
               isInitiallyOpen={index > 0 && field.materialId === ''}
@@ -35,7 +35,7 @@ export function WaxBlendFields({ form }: { form: RecipeFormApi }) {
             />
             <NumberField
               control={control}
-              name={`formula.waxes.${index}.percent`}
+              name={`waxes.${index}.percent`}
               label="Share of blend"
               suffix="%"
             />

@@ -18,7 +18,7 @@ export function DialogHost() {
           contentContainerStyle={{ gap: SPACING.md, paddingBottom: SPACING.sm }}
         >
           <AppText color="secondary">{message}</AppText>
-          {details && (
+          {details && details.length > 0 && (
             <ExpandableGroup
               items={details}
               renderItem={({ label, ...detail }, index) => (

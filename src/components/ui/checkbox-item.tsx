@@ -3,14 +3,15 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { AppText } from './app-text';
 import type { LabeledAction } from './button';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { TouchTarget } from './touch-target';
 
 export function CheckboxItem({
   label,
+  caption,
   isChecked,
   onPress,
-}: LabeledAction & { isChecked: boolean }) {
+}: LabeledAction & { caption?: string; isChecked: boolean }) {
   return (
     <TouchTarget
       role="checkbox"
@@ -24,9 +25,10 @@ export function CheckboxItem({
           color={isChecked ? 'primary' : 'secondary'}
           size={24}
         />
-        <AppText variant="strong" style={{ flex: 1 }}>
-          {label}
-        </AppText>
+        <Column isFlexible style={{ paddingVertical: SPACING.sm }}>
+          <AppText variant="strong">{label}</AppText>
+          {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
+        </Column>
       </Row>
     </TouchTarget>
   );

@@ -7,6 +7,7 @@ export * from './button';
 export * from './card';
 export * from './checkbox-item';
 export * from './chip-group';
+export * from './counts-card';
 export * from './date-box';
 export * from './disclosure';
 export * from './empty-view';

@@ -128,6 +128,7 @@ export function migrateFormat1To2(tables: Format1Tables) {
       .map(({ id, date }) => ({ id, date, shippingAndTax: 0 })),
     recipes: tables.recipes.map(migrateFormula),
     batches: tables.batches.map(migrateBatch),
+    burnTests: [],
     ...migrateSales(tables.sales),
     expenses: tables.expenses.map(({ recurrence, ...expense }) => expense),
     expenseSeries: migrateSeries(tables.expenses),

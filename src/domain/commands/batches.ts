@@ -9,7 +9,7 @@ import { getLatestTime } from '../queries/reminders';
 import type { Batch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import type { BatchMovement } from '../schemas/movement';
-import { findRow, getRow, trimOptionalText, upsertRow } from '../schemas/rows';
+import { filterRows, findRow, getRow, trimOptionalText, upsertRow } from '../schemas/rows';
 import { assertIntegerInRange } from './assertions';
 import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
 import { defineCommand, type Command } from './command';
@@ -72,12 +72,16 @@ export const cancelBatch = defineCommand<{ id: string }>((tables, { id }, contex
   }
   assertBatchStatus(batch, ['planned', 'poured', 'cured']);
   const next = endCureReminders(
-    upsertRow(tables, 'batches', {
-      ...batch,
-      status: 'cancelled',
-      unitsRemaining: 0,
-      writeOffs: [],
-    }),
+    upsertRow(
+      filterRows(tables, 'burnTests', (burnTest) => burnTest.batchId !== id),
+      'batches',
+      {
+        ...batch,
+        status: 'cancelled',
+        unitsRemaining: 0,
+        writeOffs: [],
+      },
+    ),
     id,
   );
   const reversals = listBatchUses(tables, id).map((use): BatchMovement => ({
@@ -90,12 +94,19 @@ export const cancelBatch = defineCommand<{ id: string }>((tables, { id }, contex
   return reversals.length === 0 ? next : replaceMovements(next, [], reversals);
 });
 
-export const saveBatchReview: Command<Pick<Batch, 'id' | 'rating' | 'resultNotes'>> = (
-  tables,
-  { id, rating, resultNotes },
-) =>
-  upsertRow(tables, 'batches', {
-    ...getRow(tables, 'batches', id),
+type ReviewInput = Pick<Batch, 'id' | 'rating' | 'resultNotes' | 'labelCode' | 'temperatures'>;
+
+/** Changes the fields that `input` has; `undefined` clears one. */
+export const saveBatchReview: Command<ReviewInput> = (tables, input) => {
+  const batch = getRow(tables, 'batches', input.id);
+  const { rating, resultNotes, labelCode, temperatures } = { ...batch, ...input };
+  const hasReading =
+    (temperatures?.oilAdded ?? temperatures?.poured ?? temperatures?.room) !== undefined;
+  return upsertRow(tables, 'batches', {
+    ...batch,
     rating,
     resultNotes: trimOptionalText(resultNotes),
+    labelCode: trimOptionalText(labelCode),
+    temperatures: hasReading ? temperatures : undefined,
   });
+};

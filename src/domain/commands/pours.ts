@@ -11,7 +11,6 @@ import {
   calculateFormulaLines,
   calculatePourLines,
   diffLines,
-  substituteMaterials,
   sumMaterialQuantity,
 } from '../queries/pour-lines';
 import { isProduced, type Batch, type PourChanges, type RecipeSnapshot } from '../schemas/batch';
@@ -25,7 +24,7 @@ import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
 import { defineCommand, type Command, type CommandContext } from './command';
 import { shiftCureReminders } from './cure-reminders';
 import { replaceMovements } from './movement-rows';
-import { assertFormulaUnits } from './recipes';
+import { assertValidSubstitutions } from './recipes';
 
 type PlanInput = Pick<Batch, 'id' | 'recipeId' | 'plannedCount' | 'pourDate' | 'cureDays'>;
 
@@ -68,7 +67,7 @@ function applyPourChanges(
       basis.densities.find(({ materialId }) => materialId === current.materialId) ?? current,
   );
   const pour = { ...basis, substitutions, overrides, densities };
-  assertFormulaUnits(tables, substituteMaterials(basis, substitutions));
+  assertValidSubstitutions(tables, basis, substitutions);
   assertLineCount((uses ?? overrides).length);
   for (const { quantity } of uses ?? overrides)
     assertInRange('quantity', quantity, RANGES.quantity);
@@ -134,10 +133,13 @@ function recordPour(
 export const planBatch: Command<PlanInput> = (tables, input) => {
   const existing = findRow(tables, 'batches', input.id);
   if (existing) assertBatchStatus(existing, ['planned']);
+  const { recipeId } = input;
+  if (getRow(tables, 'recipes', recipeId).archived && recipeId !== existing?.recipeId)
+    throw new DomainError('recipe_archived', 'An archived recipe cannot be planned', { recipeId });
   return upsertRow(tables, 'batches', {
     ...existing,
     ...input,
-    recipeId: getRow(tables, 'recipes', input.recipeId).id,
+
     batchNumber: existing?.batchNumber ?? getNextBatchNumber(tables),
     status: 'planned',
     unitsRemaining: 0,

@@ -1,5 +1,11 @@
+import { convertToStockUnit, roundForDisplay } from '@/lib/units';
+
 import * as domain from '..';
-import { createRecipeInput, createRecipeLedger } from '../../../dev/testing/ledger';
+import {
+  createPouredLedger,
+  createRecipeInput,
+  createRecipeLedger,
+} from '../../../dev/testing/ledger';
 
 const createBlend = (...percents) => percents.map((percent) => ({ materialId: 'wax', percent }));
 
@@ -111,4 +117,74 @@ test('a recipe with a batch cannot be deleted', () => {
   const ledger = createRecipeLedger();
   ledger.planBatch('batch', 1);
   expect(ledger.getErrorCode(domain.removeRecipe, { id: 'recipe' })).toBe('recipe_in_use');
+});
+
+test('oils share the fragrance weight by parts', () => {
+  const ledger = createRecipeLedger();
+  const fragrances = [5, 3, 2].map((parts) => {
+    ledger.addMaterial(`oil-${parts}`, { category: 'fragrance' });
+    return { materialId: `oil-${parts}`, parts };
+  });
+  const recipe = createRecipeInput({ fillWeightG: 220, fragranceLoadPct: 10, fragrances });
+  expect(
+    domain.calculateMaterialNeeds(ledger.tables, recipe, 24).map(({ quantity }) => quantity),
+  ).toEqual([4800, 240, 144, 96]);
+});
+
+test('0.0125 g of dye in 80 candles takes 1 g', () => {
+  const ledger = createRecipeLedger();
+  ledger.addMaterial('dye', { category: 'dye' });
+  ledger.addRecipe({ extras: [{ materialId: 'dye', qtyPerUnit: 0.0125 }] });
+  ledger.pourBatch('batch', 80);
+  expect(ledger.getRow('materials', 'dye').onHand).toBe(-1);
+});
+
+test('6.5 oz of water is 5.59 oz of fill, and a 10% load is 9.09% content', () => {
+  const fillWeightG = domain.convertWaterToFill(
+    convertToStockUnit(6.5, 'oz'),
+    domain.DEFAULT_WATER_FACTOR,
+  );
+  expect(roundForDisplay(fillWeightG, 'oz')).toBe(5.59);
+  expect(domain.calculateWeighOut({ fillWeightG: 220, fragranceLoadPct: 10 }, 24)).toEqual({
+    waxG: 4800,
+    fragranceG: 480,
+    contentPercent: 9.09,
+  });
+});
+
+test('a new scent is saved in all of its sizes or in none', () => {
+  const ledger = createRecipeLedger();
+  ledger.addMaterial('oil', { category: 'fragrance' });
+  for (const fillWeightG of [100, 300])
+    ledger.addRecipe({ id: `size-${fillWeightG}`, fillWeightG });
+  const input = {
+    fragrances: [{ materialId: 'oil', parts: 1 }],
+    recipes: ledger.tables.recipes.map(({ id }) => ({
+      id: `fig-${id}`,
+      sourceId: id,
+      name: `Fig ${id}`,
+    })),
+  };
+  expect(() => ledger.runCommand(domain.saveScentRecipes, input)).toThrow(
+    'addedCount=3, excessCount=1',
+  );
+  ledger.runCommand(domain.saveEntitlement, { isPro: true });
+  ledger.runCommand(domain.saveScentRecipes, input);
+  expect(ledger.tables.recipes.slice(3)).toMatchObject(
+    [200, 100, 300].map((fillWeightG) => ({ fillWeightG, fragrances: input.fragrances })),
+  );
+});
+
+test('a material is replaced in the selected recipes only, and in no batch', () => {
+  const ledger = createPouredLedger();
+  ledger.addMaterial('coconut');
+  ledger.addMaterial('wick', { category: 'wick', unit: 'pcs' });
+  ledger.addRecipe({ id: 'other' });
+  const input = { materialId: 'wax', substituteId: 'coconut', recipeIds: ['recipe'] };
+  expect(
+    ledger.getErrorCode(domain.replaceMaterialInRecipes, { ...input, substituteId: 'wick' }),
+  ).toBe('unit_not_allowed');
+  ledger.runCommand(domain.replaceMaterialInRecipes, input);
+  expect(ledger.tables.recipes.map(({ waxes }) => waxes[0].materialId)).toEqual(['coconut', 'wax']);
+  expect(ledger.tables.batches).toBe(ledger.lastChange.previous.batches);
 });

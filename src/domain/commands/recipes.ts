@@ -1,12 +1,22 @@
 import { RANGES } from '@/constants/limits';
 
 import { assertBelowFreeLimit } from '../queries/free-tier';
+import { substituteMaterials } from '../queries/pour-lines';
+import type { PourChanges } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import type { MaterialCategory } from '../schemas/material';
-import { calculateBlendTotal, type Formula, type Recipe } from '../schemas/recipe';
-import { findRow, getRow, removeRow, trimOptionalText, upsertRow } from '../schemas/rows';
+import { calculateBlendTotal, recipeSchema, type Formula, type Recipe } from '../schemas/recipe';
+import {
+  findRow,
+  getRow,
+  parseRow,
+  removeRow,
+  trimOptionalText,
+  updateRows,
+  upsertRow,
+} from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
-import { assertInRange, assertLineCount, assertUniqueName } from './assertions';
+import { assertInRange, assertLineCount, assertUniqueName, assertWholeVessels } from './assertions';
 import type { Command } from './command';
 import { assertUnitAllowed } from './materials';
 
@@ -20,7 +30,25 @@ function assertValidFormula(tables: RecordTables, formula: Formula): void {
   assertFormulaUnits(tables, formula);
 }
 
-export function assertFormulaUnits(tables: RecordTables, formula: Formula): void {
+/** An extra's amount is in its material's unit, so its substitute must have the same one. */
+export function assertValidSubstitutions(
+  tables: RecordTables,
+  formula: Formula,
+  substitutions: PourChanges['substitutions'],
+): void {
+  assertFormulaUnits(tables, substituteMaterials(formula, substitutions));
+  const getUnit = (id: string) => getRow(tables, 'materials', id).unit;
+  for (const { materialId, substituteId } of substitutions) {
+    const isExtra = formula.extras.some((extra) => extra.materialId === materialId);
+    if (isExtra && getUnit(materialId) !== getUnit(substituteId))
+      throw new DomainError('unit_mismatch', 'The substitute of an extra has another unit', {
+        materialId,
+        substituteId,
+      });
+  }
+}
+
+function assertFormulaUnits(tables: RecordTables, formula: Formula): void {
   const assertUsableAs = (materialId: string | undefined, category: MaterialCategory) => {
     if (materialId) assertUnitAllowed(getRow(tables, 'materials', materialId), category);
   };
@@ -35,6 +63,10 @@ export const saveRecipe: Command<Omit<Recipe, 'archived'>> = (tables, input) => 
   if (!existing) assertBelowFreeLimit(tables, 'recipe_limit');
   assertUniqueName(tables, 'recipes', input);
   assertValidFormula(tables, input);
+  for (const { materialId, qtyPerUnit } of input.extras) {
+    const stored = existing?.extras.find((extra) => extra.materialId === materialId);
+    assertWholeVessels(getRow(tables, 'materials', materialId), qtyPerUnit, stored?.qtyPerUnit);
+  }
   return upsertRow(tables, 'recipes', {
     ...input,
     name: input.name.trim(),
@@ -61,4 +93,39 @@ export const removeRecipe: Command<{ id: string }> = (tables, { id }) => {
     throw new DomainError('recipe_in_use', 'Recipe is referenced by a batch', { id });
   }
   return removeRow(tables, 'recipes', id);
+};
+
+interface ScentInput {
+  fragrances: Formula['fragrances'];
+  recipes: readonly { id: string; sourceId: string; name: string }[];
+}
+
+/** Copies each source recipe with other oils. Under the free limit, all fit or none is saved. */
+export const saveScentRecipes: Command<ScentInput> = (tables, { fragrances, recipes }, context) => {
+  assertLineCount(recipes.length);
+  assertBelowFreeLimit(tables, 'recipe_limit', recipes.length);
+  return recipes.reduce(
+    (next, { id, sourceId, name }) =>
+      saveRecipe(next, { ...getRow(tables, 'recipes', sourceId), id, name, fragrances }, context),
+    tables,
+  );
+};
+
+interface ReplacementInput {
+  materialId: string;
+  substituteId: string;
+  recipeIds: readonly string[];
+}
+
+/** Poured batches keep what they used. */
+export const replaceMaterialInRecipes: Command<ReplacementInput> = (
+  tables,
+  { recipeIds, ...substitution },
+) => {
+  const selectedIds = new Set(recipeIds);
+  return updateRows(tables, 'recipes', (recipe) => {
+    if (!selectedIds.has(recipe.id)) return recipe;
+    assertValidSubstitutions(tables, recipe, [substitution]);
+    return parseRow(recipeSchema, substituteMaterials(recipe, [substitution]));
+  });
 };

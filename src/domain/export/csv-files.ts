@@ -23,6 +23,7 @@ export const EXPORT_NAMES = [
   'expenses',
   'batches',
   'write_offs',
+  'burn_tests',
   'materials',
   'movements',
   'recipes',
@@ -80,6 +81,10 @@ function listCsvRecords(
       return selectDated(listWriteOffs(tables)).map((row) =>
         records.createWriteOffRecord(tables, row),
       );
+    case 'burn_tests':
+      return tables.burnTests
+        .filter((burnTest) => filterByPeriod([burnTest, ...burnTest.burns], period).length > 0)
+        .flatMap((row) => records.createBurnRecords(tables, row));
     case 'materials':
       return tables.materials.map(records.createMaterialRecord);
     case 'movements':

@@ -13,9 +13,11 @@ import { countSoldUnits, countWrittenOffUnits } from '../ledger/batch-units';
 import type { ReplayEntry } from '../ledger/replay';
 import { getStockHistory } from '../ledger/stock-history';
 import { getBatchName } from '../queries/batches';
+import { summarizeBurnTest } from '../queries/burn-tests';
 import { calculateRecipeCosting, findCostOmissions, listBatchCostLines } from '../queries/costing';
 import { calculateMaterialValue } from '../queries/materials';
 import { isProduced, type Batch, type WriteOff } from '../schemas/batch';
+import type { Burn, BurnTest } from '../schemas/burn-test';
 import type { Expense } from '../schemas/expense';
 import type { Material } from '../schemas/material';
 import {
@@ -103,7 +105,35 @@ export function createBatchRecord(tables: RecordTables, batch: Batch) {
     opening_stock: produced?.isOpeningStock ?? false,
     rating: batch.rating,
     result_notes: batch.resultNotes,
+    label_code: batch.labelCode,
+    temperature_unit: batch.temperatures?.unit,
+    oil_added_temperature: batch.temperatures?.oilAdded,
+    pour_temperature: batch.temperatures?.poured,
+    room_temperature: batch.temperatures?.room,
   };
+}
+
+/** A test without burns still has one record. */
+export function createBurnRecords(tables: RecordTables, burnTest: BurnTest) {
+  const { gramsPerHour, estimatedHours } = summarizeBurnTest(tables, burnTest);
+  const burns: Partial<Burn>[] = burnTest.burns.length > 0 ? burnTest.burns : [{}];
+  return burns.map((burn) => ({
+    test_id: burnTest.id,
+    start_date: createDateCell(burnTest.date),
+    ...createBatchCells(tables, burnTest.batchId),
+    wick: burnTest.wick,
+    start_weight_g: burnTest.startWeightG,
+    burn_rate_g_per_hour: gramsPerHour,
+    estimated_hours: estimatedHours,
+    verdict: burnTest.verdict,
+    burn_date: createDateCell(burn.date),
+    hours: burn.hours,
+    weight_after_g: burn.weightAfterG,
+    melt_pool: burn.meltPool,
+    soot: burn.soot,
+    scent_throw: burn.scentThrow,
+    note: burn.note,
+  }));
 }
 
 export function createWriteOffRecord(

@@ -43,6 +43,7 @@ function createReferencePredicates(tables: RecordTables): RowPredicates {
     },
     sales: (sale) =>
       isOutlet(sale.outletId) && sale.lines.every((line) => isProducedBatch(line.batchId)),
+    burnTests: (burnTest) => isProducedBatch(burnTest.batchId),
     expenses: (expense) => isSeries(expense.seriesId),
     reminders: ({ batchId, materialId }) => isBatch(batchId) && isMaterial(materialId),
   };

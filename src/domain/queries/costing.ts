@@ -8,6 +8,7 @@ import {
   type MinorUnits,
 } from '@/lib/decimal';
 import { calculateScaledValue } from '@/lib/unit-cost';
+import { PER_CANDLE_DECIMALS } from '@/lib/units';
 
 import { listBatchUses, priceBatchUses } from '../ledger/batch-cost';
 import type { RecipeSnapshot } from '../schemas/batch';
@@ -67,7 +68,7 @@ export function priceNeeds(
   );
   const lines: CostLine[] = needs.map(({ materialId, quantity }, index) => ({
     materialId,
-    quantity: roundDecimal(quantity, 4),
+    quantity: roundDecimal(quantity, PER_CANDLE_DECIMALS),
     cost: costs[index] ?? 0,
   }));
   const omissions = findCostOmissions({ rates, isFragranceMissing: lacksFragrance(formula) });

@@ -3,9 +3,10 @@ import { selectChangedItems } from '@/lib/collections';
 
 import { listHistoryChanges } from '../ledger/stock-history';
 import { isProduced, type ProducedBatch } from '../schemas/batch';
+import type { StockChange } from '../schemas/device';
 import type { StockMovement } from '../schemas/movement';
 import { indexById } from '../schemas/rows';
-import type { TableChange } from '../schemas/tables';
+import type { RecordTables, TableChange } from '../schemas/tables';
 
 /** A batch with its new costs, and the ones that it had. */
 export interface CostChange {
@@ -35,5 +36,12 @@ export function listAbsorbingCounts({ previous, next }: TableChange): StockMovem
         ({ movement, quantity }) => (quantities.get(movement) ?? quantity) !== quantity,
       )?.movement ?? []
     );
+  });
+}
+
+export function listStockChanges(previous: RecordTables, next: RecordTables): StockChange[] {
+  return selectChangedItems(previous.materials, next.materials).flatMap(({ id, onHand }) => {
+    const previousOnHand = indexById(previous.materials).get(id)?.onHand ?? 0;
+    return onHand === previousOnHand ? [] : { materialId: id, previousOnHand, onHand };
   });
 }

@@ -2,7 +2,7 @@ import { sumBy } from '@/lib/collections';
 import { roundQuantity } from '@/lib/decimal';
 import type { Grams } from '@/lib/units';
 
-import type { PourChanges } from '../schemas/batch';
+import type { PourChanges, ProducedBatch } from '../schemas/batch';
 import type { Formula } from '../schemas/recipe';
 import { calculateExactNeeds, roundNeeds, type Densities, type MaterialNeed } from './needs';
 
@@ -75,4 +75,20 @@ export function diffLines(
     materialId,
     quantity: sumMaterialQuantity(lines, materialId),
   })).filter(({ materialId, quantity }) => quantity !== sumMaterialQuantity(baseline, materialId));
+}
+
+/** Lists the materials of which a pour used another amount than its recipe gave. */
+export function listPourDifferences({ recipeSnapshot, actualCount, wasteG }: ProducedBatch) {
+  if (!recipeSnapshot) return [];
+  const recipeLines = calculateFormulaLines(
+    { ...recipeSnapshot, substitutions: [] },
+    actualCount,
+    wasteG,
+  );
+  return diffLines(recipeLines, calculatePourLines(recipeSnapshot, actualCount, wasteG)).map(
+    (line) => ({
+      ...line,
+      recipeQuantity: sumMaterialQuantity(recipeLines, line.materialId),
+    }),
+  );
 }

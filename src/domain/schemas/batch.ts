@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { RANGES } from '@/constants/limits';
+import { TEMPERATURE_UNITS } from '@/lib/units';
 
 import {
   candleCountSchema,
@@ -9,6 +10,7 @@ import {
   createNumberSchema,
   dateSchema,
   idSchema,
+  nameSchema,
   noteSchema,
   unitCostSchema,
 } from './fields';
@@ -47,6 +49,15 @@ const recipeSnapshotSchema = z.object({
   isFragranceMissing: z.boolean(),
 });
 
+const temperatureSchema = z.optional(createNumberSchema(RANGES.temperature));
+/** Stored as typed, so that no conversion alters a reading. */
+const temperaturesSchema = z.object({
+  unit: z.enum(TEMPERATURE_UNITS),
+  oilAdded: temperatureSchema,
+  poured: temperatureSchema,
+  room: temperatureSchema,
+});
+
 const commonFields = {
   id: idSchema,
   batchNumber: z.int().check(z.gte(1)),
@@ -59,6 +70,8 @@ const commonFields = {
   writeOffs: z.array(writeOffSchema),
   rating: z.optional(createIntegerSchema(RANGES.rating)),
   resultNotes: noteSchema,
+  labelCode: z.optional(nameSchema),
+  temperatures: z.optional(temperaturesSchema),
 };
 
 const productionSchema = z.object({
@@ -85,6 +98,7 @@ export const batchSchema = z.discriminatedUnion('status', [
 export type Batch = z.infer<typeof batchSchema>;
 export type BatchStatus = Batch['status'];
 export type ProducedBatch = Exclude<Batch, { status: 'planned' | 'cancelled' }>;
+export type Temperatures = z.infer<typeof temperaturesSchema>;
 export type WriteOff = z.infer<typeof writeOffSchema>;
 export type PourChanges = z.infer<typeof pourChangesSchema>;
 export type RecipeSnapshot = z.infer<typeof recipeSnapshotSchema>;

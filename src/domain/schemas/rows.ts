@@ -80,9 +80,20 @@ export function updateRows<Name extends RecordTableName>(
   return nextRows === rows ? tables : { ...tables, [tableName]: nextRows };
 }
 
+/** Keeps the rows that pass `shouldKeep`. The table keeps its identity when all do. */
+export function filterRows<Name extends RecordTableName>(
+  tables: Tables,
+  tableName: Name,
+  shouldKeep: (row: RowTypes[Name]) => boolean,
+): Tables {
+  const rows: readonly RowTypes[Name][] = (tables as RecordTables)[tableName];
+  const kept = rows.filter(shouldKeep);
+  return kept.length === rows.length ? tables : { ...tables, [tableName]: kept };
+}
+
 export function removeRow(tables: Tables, tableName: RecordTableName, id: string): Tables {
   const removed = getRow(tables, tableName, id);
-  return { ...tables, [tableName]: tables[tableName].filter((row) => row !== removed) };
+  return filterRows(tables, tableName, (row) => row !== removed);
 }
 
 /** Trims optional text; blank text is stored as absent. */

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { batchSchema, type Batch } from './batch';
+import { burnTestSchema, type BurnTest } from './burn-test';
 import type { Entitlement, Installation } from './device';
 import { expenseSchema, expenseSeriesSchema, type Expense, type ExpenseSeries } from './expense';
 import { materialSchema, type Material } from './material';
@@ -22,6 +23,7 @@ export interface RowTypes {
   supplierOrders: SupplierOrder;
   recipes: Recipe;
   batches: Batch;
+  burnTests: BurnTest;
   outlets: Outlet;
   sales: Sale;
   expenses: Expense;
@@ -59,6 +61,7 @@ export const ROW_SCHEMAS: { [Name in RecordTableName]: z.ZodMiniType<RowTypes[Na
   supplierOrders: supplierOrderSchema,
   recipes: recipeSchema,
   batches: batchSchema,
+  burnTests: burnTestSchema,
   outlets: outletSchema,
   sales: saleSchema,
   expenses: expenseSchema,
@@ -81,6 +84,7 @@ export function createEmptyTables(): Tables {
     supplierOrders: [],
     recipes: [],
     batches: [],
+    burnTests: [],
     outlets: [],
     sales: [],
     expenses: [],

@@ -1,0 +1,1 @@
+export { WeighOutCalculator as default } from '@/components/recipes/weigh-out-calculator';

@@ -1,0 +1,1 @@
+export { ScentEditor as default } from '@/components/recipes/scent-editor';
