@@ -129,6 +129,10 @@ const COMMAND_FIELDS = {
   correctPour: pour,
   saveOpeningStockBatch: { id: batchId, recipeId, count, unitCost: amount, date },
   markBatchCured: { id: batchId },
+  markBatchNotCured: { id: batchId },
+  cancelSnooze: { id: reminderId },
+  removeExpenseSeries: { seriesId: expenseId },
+  removeFutureSeriesEntries: {},
   cancelBatch: { id: batchId },
   saveBatchReview: { id: batchId, rating: smallCount, resultNotes: fc.string() },
 

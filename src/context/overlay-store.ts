@@ -26,15 +26,13 @@ interface OverlayState {
   dialog?: DialogRequest & { close(value?: string): void };
   /** The action that opened the paywall, which resumes when Pro is bought there. */
   interruptedAction?: () => void;
-  /** Incremented whenever a sheet closes, which uncovers the controls beneath it. */
-  closedSheetCount: number;
 }
 
 /** Lets a follow-up dialog reuse the native modal, which does not retry a refused presentation. */
 const DIALOG_UNMOUNT_DELAY_MS = 50;
 
 export function createOverlayStore() {
-  const state = createStore<OverlayState>(() => ({ closedSheetCount: 0 }));
+  const state = createStore<OverlayState>(() => ({}));
 
   /** Resolves to the chosen action's value, or to `undefined` when the dialog is dismissed. */
   function showDialog<Value extends string>(
@@ -57,7 +55,5 @@ export function createOverlayStore() {
     showDialog,
     showToast: (toast: ToastRequest) => state.setState({ toast }),
     hideToast: () => state.setState({ toast: undefined }),
-    recordSheetClosed: () =>
-      state.setState(({ closedSheetCount }) => ({ closedSheetCount: closedSheetCount + 1 })),
   };
 }

@@ -19,7 +19,12 @@ export {
   type StockChange,
 } from './schemas/device';
 export { DomainError, type DomainErrorCode, type DomainErrorParameters } from './schemas/errors';
-export { EXPENSE_CATEGORY_VALUES, type Expense, type ExpenseCategory } from './schemas/expense';
+export {
+  EXPENSE_CATEGORY_VALUES,
+  type Expense,
+  type ExpenseCategory,
+  type ExpenseSeries,
+} from './schemas/expense';
 export { dateSchema } from './schemas/fields';
 export {
   CATEGORY_UNITS,
@@ -67,6 +72,7 @@ export {
 } from './schemas/tables';
 
 export { countSoldUnits, countWrittenOffUnits } from './ledger/batch-units';
+export { getBatchName, getCureDate } from './ledger/cure-reminders';
 export { findIntegrityViolation, type IntegrityViolation } from './ledger/integrity';
 export { rebuildDerivedFields } from './ledger/rebuild';
 export { calculatePurchaseUnitCost, type ReplayEntry } from './ledger/replay';
@@ -74,7 +80,6 @@ export { getStockHistory } from './ledger/stock-history';
 
 export {
   calculateUnitsCost,
-  getBatchName,
   getBatchSize,
   getCureProgress,
   getProducedBatch,
@@ -91,11 +96,21 @@ export {
   type CostOmissions,
 } from './queries/costing';
 export {
+  createCureReminderInput,
+  DEFAULT_REMINDER_TIME,
+  isPendingCureReminder,
+  listNewlyCuredBatches,
+} from './queries/cure-reminders';
+export {
   findExpenseSeries,
   findIndependentSeries,
+  getRestartThreshold,
   getSeriesStatus,
+  listDueDates,
   listExpenseSeries,
-  type SeriesStatus,
+  listFutureEntries,
+  listSeriesEntries,
+  needsCatchUpConfirmation,
 } from './queries/expense-series';
 export { calculateCategoryTotals, calculateExpenseTotal } from './queries/expenses';
 export { countExcessRecords, isFreeLimitReached, type FreeLimit } from './queries/free-tier';
@@ -137,6 +152,7 @@ export {
   listRecipeSizes,
 } from './queries/recipes';
 export {
+  getOpenOccurrence,
   listReminderStatuses,
   selectPendingReminders,
   type ReminderStatus,
@@ -159,19 +175,18 @@ export { calculateWeighOut, convertWaterToFill, DEFAULT_WATER_FACTOR } from './q
 export {
   cancelBatch,
   markBatchCured,
+  markBatchNotCured,
   saveBatchReview,
   saveOpeningStockBatch,
 } from './commands/batches';
 export { removeBurnTest, saveBurnTest } from './commands/burn-tests';
 export { type Command, type CommandContext } from './commands/command';
-export {
-  createCureReminderInput,
-  DEFAULT_REMINDER_TIME,
-  isPendingCureReminder,
-} from './commands/cure-reminders';
 export { applyDueEvents } from './commands/due-events';
 export {
+  catchUpExpenseSeries,
   generateDueExpenses,
+  removeExpenseSeries,
+  removeFutureSeriesEntries,
   saveExpenseSeries,
   stopExpenseSeries,
 } from './commands/expense-series';
@@ -198,6 +213,7 @@ export {
   setRecipeArchived,
 } from './commands/recipes';
 export {
+  cancelSnooze,
   completeReminder,
   endReminder,
   removeReminder,

@@ -1,4 +1,9 @@
-import { FREE_RECIPE_LIMIT, FREE_REMINDER_LIMIT, MAX_BACKUP_BYTES } from '@/constants/limits';
+import {
+  FREE_RECIPE_LIMIT,
+  FREE_REMINDER_LIMIT,
+  MAX_BACKUP_BYTES,
+  RANGES,
+} from '@/constants/limits';
 import { FormatError } from '@/db/format-error';
 import { DomainError, type FreeLimit } from '@/domain';
 import { formatDate } from '@/lib/calendar';
@@ -46,6 +51,10 @@ function describeDomainError({ code, parameters }: DomainError): string {
       return 'A burn can’t be dated before the start of its test.';
     case 'write_off_in_use':
       return 'This candle belongs to a burn test. Change it there.';
+    case 'batch_not_curing':
+      return 'This batch isn’t curing any more, so its reminder has ended.';
+    case 'cure_date_range':
+      return `Choose a date up to ${RANGES.cureDays.max} days after the pour on ${formatDate(String(parameters.pourDate))}.`;
     case 'empty_pour':
       return 'A pour needs at least one material.';
     case 'unit_not_allowed':

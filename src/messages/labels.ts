@@ -58,6 +58,9 @@ export const CHANNEL_LABELS: Record<SaleChannel, string> = {
 export const EXPENSE_CATEGORY_LABELS: Record<ExpenseCategory, string> = {
   booth_fee: 'Booth fee',
   shipping_supplies: 'Shipping supplies',
+  postage: 'Postage',
+  advertising: 'Advertising',
+  insurance: 'Insurance',
   equipment: 'Equipment',
   software: 'Software',
   travel: 'Travel',

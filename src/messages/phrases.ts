@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { getRow, type Installation, type Recipe, type RecordTables } from '@/domain';
+import { getRow, type Installation, type Recipe, type RecordTables, type Tables } from '@/domain';
 import { ALL_TIME, formatDate, type LocalDateTime, type Period } from '@/lib/calendar';
 import type { NumberFormatter } from '@/lib/number-format';
 import { deviceLocale } from '@/services/device-locale';
@@ -50,5 +50,19 @@ export function describeRecipeSize(
   return joinCaption(
     vesselMaterialId ? getRow(tables, 'materials', vesselMaterialId).name : 'No vessel',
     formatQuantity(fillWeightG, 'g'),
+  );
+}
+
+/** Says how many entries a previewed change to a series adds, besides the expense `editedId`. */
+export function describeAddedEntries(
+  previous: Tables,
+  next: Tables | undefined,
+  editedId?: string,
+): string | undefined {
+  const added =
+    next?.expenses.slice(previous.expenses.length).filter(({ id }) => id !== editedId) ?? [];
+  return (
+    added[0] &&
+    `Saving also adds ${formatCount(added.length, 'expense')}, from ${formatDate(added[0].date)}.`
   );
 }

@@ -1,6 +1,17 @@
 import { ExpenseEditor } from '@/components/expenses/expense-editor';
+import { EXPENSE_CATEGORY_VALUES } from '@/domain';
 import { useRouteParams } from '@/hooks/use-route-params';
 
 export default function NewExpenseRoute() {
-  return <ExpenseEditor source={useRouteParams().getRecord('sourceId', 'expenses')} />;
+  const { getRecord, getChoice } = useRouteParams();
+  const source = getRecord('sourceId', 'expenses');
+  return (
+    <ExpenseEditor
+      prefill={{
+        category: getChoice('category', EXPENSE_CATEGORY_VALUES),
+        ...source,
+        date: undefined,
+      }}
+    />
+  );
 }

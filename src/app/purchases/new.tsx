@@ -6,6 +6,7 @@ export default function NewPurchaseRoute() {
   const { getRecord, getNumber } = useRouteParams();
   return (
     <PurchaseEditor
+      replacedExpense={getRecord('expenseId', 'expenses')}
       prefill={{
         materialId: getRecord('materialId', 'materials')?.id,
         quantity: getNumber('quantity', RANGES.positiveQuantity),

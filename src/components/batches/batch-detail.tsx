@@ -5,7 +5,7 @@ import { formatCount } from '@/messages/phrases';
 
 import { BatchBurnTests } from '../burn-tests/batch-burn-tests';
 import { LinkedReminders } from '../reminders/linked-reminders';
-import { ActionBar, Button, FigureCard, MenuButton, ScrollScreen, TapGuard } from '../ui';
+import { ActionBar, Button, FigureCard, MenuButton, ScrollScreen } from '../ui';
 import { getStatusBadge } from './batch-item';
 import { BatchReview } from './batch-review';
 import { PlannedBatchSummary } from './planned-batch-summary';
@@ -23,7 +23,6 @@ export function BatchDetail({ batch }: { batch: Batch }) {
         <ActionBar>
           {secondaryAction && <Button {...secondaryAction} variant="tinted" isFlexible />}
           <Button {...primaryAction} isFlexible />
-          <TapGuard key={batch.status} />
         </ActionBar>
       }
     >

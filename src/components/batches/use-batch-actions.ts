@@ -6,6 +6,7 @@ import {
   countSoldUnits,
   isProduced,
   markBatchCured,
+  markBatchNotCured,
   type Batch,
   type BatchStatus,
 } from '@/domain';
@@ -84,9 +85,20 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
     countSoldUnits(batch) === 0
       ? [{ label: 'Cancel batch', variant: 'danger', onPress: confirmCancel }]
       : [];
+  const markNotCured =
+    hasUsedMaterials && batch.curedDate
+      ? [
+          {
+            label: 'Mark not cured',
+            onPress: () =>
+              runCommand(markBatchNotCured, { id }, { message: 'Curing again', canUndo: true }),
+          },
+        ]
+      : [];
   const inStockActions = [
     { label: 'Write off', onPress: () => router.push(`/batches/${id}/write-off`) },
     { label: 'Mark sold out', onPress: confirmSoldOut },
+    ...markNotCured,
     edit,
     makeAgain,
     openRecipe,
@@ -111,7 +123,7 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
       ...inStockActions,
     ],
     cured: [sell, ...inStockActions],
-    sold_out: [makeAgain, edit, openRecipe, remind],
+    sold_out: [makeAgain, edit, ...markNotCured, openRecipe, remind],
     cancelled: [makeAgain, openRecipe],
   };
   return actionsByStatus[status];

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
-import { isLowStock } from '@/domain';
+import { isLowStock, listNewlyCuredBatches } from '@/domain';
+import { useToday } from '@/hooks/use-current-time';
 import { useTables } from '@/hooks/use-tables';
 import { sortByName } from '@/lib/text-search';
 
@@ -12,18 +13,23 @@ import { ExpandableGroup, Section } from '../ui';
 const REMINDER_COUNT = 3;
 
 export function AttentionLists() {
-  const { batches, materials, reminders } = useTables();
+  const tables = useTables();
+  const { batches, materials, reminders } = tables;
+  const readyBatches = listNewlyCuredBatches(tables, useToday());
   const curingBatches = batches.filter(({ status }) => status === 'poured');
   const lowMaterials = sortByName(materials.filter(isLowStock));
   return (
     <>
-      {curingBatches.length > 0 && (
-        <Section title="Curing">
-          <ExpandableGroup
-            items={curingBatches}
-            renderItem={(batch) => <BatchItem key={batch.id} batch={batch} />}
-          />
-        </Section>
+      {Object.entries({ Ready: readyBatches, Curing: curingBatches }).map(
+        ([title, items]) =>
+          items.length > 0 && (
+            <Section key={title} title={title}>
+              <ExpandableGroup
+                items={items}
+                renderItem={(batch) => <BatchItem key={batch.id} batch={batch} />}
+              />
+            </Section>
+          ),
       )}
       {lowMaterials.length > 0 && (
         <Section

@@ -7,6 +7,7 @@ import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 
 import { BackupNotice } from '../backup/backup-notice';
+import { SeriesClockNotice } from '../expenses/series-clock-notice';
 import { NO_MATERIALS } from '../inventory/inventory-list';
 import { EstimateNotes } from '../profit/estimate-notes';
 import { PeriodControl } from '../profit/period-control';
@@ -40,6 +41,7 @@ export const DashboardOverview = memo(function DashboardOverview() {
       }
     >
       <StockChangeNotice />
+      <SeriesClockNotice />
       <PeriodControl selection={selection} />
       <SummaryCard
         estimate={estimate}

@@ -1,13 +1,25 @@
 import { router } from 'expo-router';
 
-import { findIndependentSeries, findRow, removeExpense, saveExpense, type Expense } from '@/domain';
+import { useRuntime } from '@/context/runtime';
+import {
+  findExpenseSeries,
+  findIndependentSeries,
+  findRow,
+  listSeriesEntries,
+  removeExpense,
+  removeExpenseSeries,
+  saveExpense,
+  type Command,
+  type Expense,
+} from '@/domain';
 import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
+import { formatDate } from '@/lib/calendar';
 import { EXPENSE_CATEGORY_LABELS, listOptions, REPEAT_LABELS } from '@/messages/labels';
-import { formatCount } from '@/messages/phrases';
+import { describeAddedEntries } from '@/messages/phrases';
 
 import {
   AmountField,
@@ -22,14 +34,17 @@ import { Banner, Button, Card, ItemGroup, Section } from '../ui';
 import { createExpenseSchema } from './expense-form';
 import { ExpenseSeriesItem } from './expense-series-item';
 
-/** `source` is an expense to duplicate: the copy is dated today and does not repeat. */
-export function ExpenseEditor({
-  expense,
-  source = expense,
-}: {
+interface ExpenseEditorProps {
   expense?: Expense;
-  source?: Expense;
-}) {
+  prefill?: Partial<Omit<Expense, 'id' | 'seriesId'>>;
+}
+
+const removeWithSeries: Command<Expense & { seriesId: string }> = (tables, expense, context) =>
+  removeExpenseSeries(removeExpense(tables, expense, context), expense, context);
+
+export function ExpenseEditor({ expense, prefill }: ExpenseEditorProps) {
+  const { overlays } = useRuntime();
+  const source = expense ?? prefill;
   const tables = useTables();
   const { formatAmountInput } = useFormatter();
   const today = useToday();
@@ -41,43 +56,56 @@ export function ExpenseEditor({
       source?.category ??
       tables.expenses.findLast(({ seriesId }) => !seriesId)?.category ??
       'other',
-    date: expense?.date ?? today,
+    date: source?.date ?? today,
     note: source?.note ?? '',
     repeat: (!series && findRow(tables, 'expenseSeries', expense?.seriesId)?.frequency) || 'none',
   });
   const parsed = values.repeat === 'none' ? undefined : schema.safeParse(values).data;
   const previewTables = useCommandPreview(saveExpense, parsed && { id, ...parsed });
-  const generatedCount =
-    previewTables?.expenses.slice(tables.expenses.length).filter((added) => added.id !== id)
-      .length ?? 0;
+  const notice = describeAddedEntries(tables, previewTables, id);
+  const isDeferred = previewTables !== undefined && !findRow(previewTables, 'expenses', id);
+
+  async function deleteExpense(deleted: Expense) {
+    const { seriesId } = findExpenseSeries(tables, deleted.seriesId) ?? {};
+    const choice =
+      seriesId && listSeriesEntries(tables, seriesId).length === 1
+        ? await overlays.showDialog({
+            title: 'Delete its repeat too?',
+            actions: [
+              { value: 'both', label: 'Delete both', variant: 'danger' },
+              { value: 'entry', label: 'Only this expense', variant: 'tinted' },
+            ],
+          })
+        : 'entry';
+    if (choice === 'entry')
+      submitCommand(removeExpense, deleted, { message: 'Expense deleted', canUndo: true });
+    if (choice === 'both' && seriesId)
+      submitCommand(
+        removeWithSeries,
+        { ...deleted, seriesId },
+        { message: 'Expense and its repeat deleted', canUndo: true },
+      );
+  }
 
   return (
     <EditorScreen
       title={expense ? 'Edit expense' : 'Add expense'}
       form={form}
+      notice={notice}
       onSave={(fields) =>
         submitCommand(
           saveExpense,
           { id, ...fields },
-          { message: 'Expense saved', canUndo: generatedCount > 0 },
+          {
+            message: isDeferred
+              ? `Repeat saved. It starts on ${formatDate(fields.date)}.`
+              : 'Expense saved',
+            canUndo: notice !== undefined,
+          },
         )
       }
       headerActions={
-        expense && (
-          <DeleteAction
-            label="Delete expense"
-            onPress={() =>
-              submitCommand(
-                removeExpense,
-                { id },
-                {
-                  message: 'Expense deleted',
-                  canUndo: true,
-                },
-              )
-            }
-          />
-        )
+        expense && <DeleteAction label="Delete expense" onPress={() => deleteExpense(expense)} />
       }
       secondaryButton={
         expense && (
@@ -105,25 +133,24 @@ export function ExpenseEditor({
             name="repeat"
             label="Repeat"
             options={listOptions(REPEAT_LABELS)}
-            hint={
-              generatedCount > 0
-                ? `Also adds ${formatCount(generatedCount, 'expense')} due since that date.`
-                : undefined
-            }
           />
         )}
       </Card>
       {series && (
         <Section title="Change or stop the repeat">
           <ItemGroup>
-            <ExpenseSeriesItem series={series} />
+            <ExpenseSeriesItem series={series.series} />
           </ItemGroup>
         </Section>
       )}
       <Banner
         accent="primary"
         message="Wax, jars and other materials are already in your candle costs. Entered here, they’d count twice."
-        action={{ label: 'Add purchase instead', onPress: () => router.replace('/purchases/new') }}
+        action={{
+          label: 'Add purchase instead',
+          onPress: () =>
+            router.replace({ pathname: '/purchases/new', params: { expenseId: expense?.id } }),
+        }}
       />
     </EditorScreen>
   );

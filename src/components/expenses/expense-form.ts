@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { EXPENSE_CATEGORY_VALUES, REPEAT_VALUES } from '@/domain';
-import { FREQUENCIES } from '@/lib/recurrence';
+import { FREQUENCIES, type Frequency } from '@/lib/recurrence';
 
 import { dateInputSchema, noteInputSchema, type NumberSchemas } from '../forms';
 
@@ -25,6 +25,6 @@ export function createSeriesSchema(numbers: NumberSchemas) {
   return z.object({
     ...createDetailFields(numbers),
     nextDate: dateInputSchema,
-    frequency: z.enum(FREQUENCIES),
+    frequency: z.pipe(z.custom<Frequency | ''>(), z.enum(FREQUENCIES, 'Choose how often.')),
   });
 }

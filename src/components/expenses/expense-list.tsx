@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { calculateExpenseTotal, listExpenseSeries, type ExpenseCategory } from '@/domain';
+import { calculateExpenseTotal, type ExpenseCategory } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { ALL_TIME, filterByPeriod, formatDate, type Period } from '@/lib/calendar';
+import { sortByKey } from '@/lib/collections';
 import { filterByQuery } from '@/lib/text-search';
 import { EXPENSE_CATEGORY_LABELS, listOptions } from '@/messages/labels';
 import { formatCount, formatPeriod, joinCaption, truncateNote } from '@/messages/phrases';
@@ -12,6 +13,7 @@ import { formatCount, formatPeriod, joinCaption, truncateNote } from '@/messages
 import {
   Banner,
   createDatedSections,
+  ExpandableGroup,
   FilterChips,
   ItemGroup,
   ListItem,
@@ -24,12 +26,15 @@ import {
 } from '../ui';
 import { CategoryBreakdown } from './category-breakdown';
 import { ExpenseSeriesItem } from './expense-series-item';
+import { SeriesClockNotice } from './series-clock-notice';
 
-const ADD_ACTION = { label: 'Add expense', onPress: () => router.push('/expenses/new') };
 const FILTER_OPTIONS = listOptions({ all: 'All', ...EXPENSE_CATEGORY_LABELS });
 const CATEGORY_ICONS: Record<ExpenseCategory, GlyphName> = {
   booth_fee: 'storefront',
   shipping_supplies: 'cube',
+  postage: 'mail',
+  advertising: 'megaphone',
+  insurance: 'shield-checkmark',
   equipment: 'construct',
   software: 'laptop',
   travel: 'car',
@@ -48,7 +53,10 @@ export function ExpenseList({
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<ExpenseCategory | 'all'>(initialCategory ?? 'all');
   const [isBreakdownOpen, setIsBreakdownOpen] = useState(false);
-  const seriesList = useMemo(() => listExpenseSeries(tables), [tables]);
+  const seriesList = sortByKey(
+    tables.expenseSeries.filter((series) => category === 'all' || series.category === category),
+    ({ frequency }) => Number(!frequency),
+  );
   const inPeriod = useMemo(
     () => filterByPeriod(tables.expenses, period ?? ALL_TIME),
     [tables.expenses, period],
@@ -58,14 +66,19 @@ export function ExpenseList({
     query,
     (expense) => `${expense.note ?? ''} ${EXPENSE_CATEGORY_LABELS[expense.category]}`,
   );
-  const isFiltered = period !== undefined || category !== 'all' || query !== '';
+  const addAction = {
+    label: 'Add expense',
+    onPress: () =>
+      router.push({ pathname: '/expenses/new', params: category === 'all' ? {} : { category } }),
+  };
 
   return (
     <ListScreen
       title="Expenses"
       header={
-        tables.expenses.length > 0 && (
+        tables.expenses.length + tables.expenseSeries.length > 0 && (
           <>
+            <SeriesClockNotice />
             {period && (
               <Banner
                 accent="primary"
@@ -100,13 +113,12 @@ export function ExpenseList({
                 )}
               </Section>
             )}
-            {seriesList.length > 0 && !isFiltered && (
+            {seriesList.length > 0 && query === '' && (
               <Section title="Repeating">
-                <ItemGroup>
-                  {seriesList.map((series) => (
-                    <ExpenseSeriesItem key={series.seriesId} series={series} />
-                  ))}
-                </ItemGroup>
+                <ExpandableGroup
+                  items={seriesList}
+                  renderItem={(series) => <ExpenseSeriesItem key={series.id} series={series} />}
+                />
               </Section>
             )}
           </>
@@ -135,10 +147,10 @@ export function ExpenseList({
               icon: 'wallet',
               title: 'No expenses yet',
               message: 'Booth fees, shipping supplies and tools all come off your profit.',
-              action: ADD_ACTION,
+              action: addAction,
             }
       }
-      addAction={ADD_ACTION}
+      addAction={addAction}
     />
   );
 }

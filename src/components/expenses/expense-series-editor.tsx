@@ -1,7 +1,18 @@
-import { saveExpenseSeries, stopExpenseSeries, type SeriesStatus } from '@/domain';
+import {
+  getRestartThreshold,
+  getSeriesStatus,
+  removeExpenseSeries,
+  saveExpenseSeries,
+  stopExpenseSeries,
+  type ExpenseSeries,
+} from '@/domain';
+import { useCommandPreview } from '@/hooks/use-command';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useTables } from '@/hooks/use-tables';
+import { getNextOccurrence, type Frequency } from '@/lib/recurrence';
 import { EXPENSE_CATEGORY_LABELS, FREQUENCY_LABELS, listOptions } from '@/messages/labels';
+import { describeAddedEntries } from '@/messages/phrases';
 
 import {
   AmountField,
@@ -13,60 +24,80 @@ import {
 } from '../forms';
 import { Banner, Button, Card } from '../ui';
 import { createSeriesSchema } from './expense-form';
+import { SeriesClockNotice } from './series-clock-notice';
 
-export function ExpenseSeriesEditor({
-  series: { seriesId, series: recurrence, nextDate },
-}: {
-  series: SeriesStatus;
-}) {
+export function ExpenseSeriesEditor({ series }: { series: ExpenseSeries }) {
+  const tables = useTables();
   const today = useToday();
   const { formatAmountInput } = useFormatter();
-  const { form, control, submitCommand } = useEditor(createSeriesSchema, {
-    amount: formatAmountInput(recurrence.amount),
-    category: recurrence.category,
-    note: recurrence.note ?? '',
-    frequency: recurrence.frequency ?? 'monthly',
+  const { seriesId, nextDate } = getSeriesStatus(series);
+  const isStopped = nextDate === undefined;
+  const { form, control, schema, values, submitCommand } = useEditor(createSeriesSchema, {
+    amount: formatAmountInput(series.amount),
+    category: series.category,
+    note: series.note ?? '',
+    frequency: series.frequency ?? '',
     nextDate: nextDate ?? today,
   });
+  const parsed = schema.safeParse(values).data;
+  const previewTables = useCommandPreview(saveExpenseSeries, parsed && { seriesId, ...parsed });
+
+  function prefillRestartDate(frequency: Frequency | '') {
+    if (!isStopped || !frequency || form.getFieldState('nextDate').isTouched) return;
+    form.setValue(
+      'nextDate',
+      getNextOccurrence(
+        { anchor: series.anchorDate, frequency },
+        getRestartThreshold(tables, series, today),
+      ),
+    );
+  }
+
   return (
     <EditorScreen
       title="Repeating expense"
+      subtitle={isStopped ? 'Stopped' : undefined}
       form={form}
+      notice={describeAddedEntries(tables, previewTables)}
+      saveLabel={isStopped ? 'Restart' : 'Save'}
       onSave={(fields) =>
         submitCommand(
           saveExpenseSeries,
           { seriesId, ...fields },
           {
             message: 'Repeat saved',
+            canUndo: true,
             errorFields: { date_already_generated: 'nextDate' },
           },
         )
       }
       secondaryButton={
         <Button
-          label="Stop repeating"
+          label={isStopped ? 'Delete repeat' : 'Stop repeating'}
           variant="danger"
           onPress={() =>
             submitCommand(
-              stopExpenseSeries,
+              isStopped ? removeExpenseSeries : stopExpenseSeries,
               { seriesId },
-              { message: 'Repeat stopped', canUndo: true },
+              { message: isStopped ? 'Repeat deleted' : 'Repeat stopped', canUndo: true },
             )
           }
         />
       }
     >
+      <SeriesClockNotice />
       <Banner
         accent="primary"
         message="Changes apply from the next date. Past expenses stay as they are."
       />
       <Card>
         <AmountField control={control} name="amount" label="Amount" />
-        <ChoiceField
+        <ChoiceField<typeof values, Frequency | ''>
           control={control}
           name="frequency"
           label="Repeat"
           options={listOptions(FREQUENCY_LABELS)}
+          onSelect={prefillRestartDate}
         />
         <DateField control={control} name="nextDate" label="Next date" />
         <ChoiceField

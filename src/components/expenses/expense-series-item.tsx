@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { SeriesStatus } from '@/domain';
+import { getSeriesStatus, type ExpenseSeries } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { formatDate } from '@/lib/calendar';
 import { EXPENSE_CATEGORY_LABELS, FREQUENCY_LABELS } from '@/messages/labels';
@@ -8,22 +8,19 @@ import { truncateNote } from '@/messages/phrases';
 
 import { ListItem } from '../ui';
 
-export function ExpenseSeriesItem({
-  series: { seriesId, series: recurrence, nextDate },
-}: {
-  series: SeriesStatus;
-}) {
+export function ExpenseSeriesItem({ series }: { series: ExpenseSeries }) {
+  const { seriesId, nextDate } = getSeriesStatus(series);
   const { formatCurrency } = useFormatter();
   return (
     <ListItem
       icon="repeat"
-      title={truncateNote(recurrence.note) ?? EXPENSE_CATEGORY_LABELS[recurrence.category]}
+      title={truncateNote(series.note) ?? EXPENSE_CATEGORY_LABELS[series.category]}
       caption={
-        recurrence.frequency && nextDate
-          ? `${FREQUENCY_LABELS[recurrence.frequency]}, next on ${formatDate(nextDate)}`
+        series.frequency && nextDate
+          ? `${FREQUENCY_LABELS[series.frequency]}, next on ${formatDate(nextDate)}`
           : 'Stopped'
       }
-      value={formatCurrency(recurrence.amount)}
+      value={formatCurrency(series.amount)}
       onPress={() => router.push(`/expenses/series/${seriesId}`)}
     />
   );

@@ -17,7 +17,6 @@ import {
   ListItem,
   Row,
   ScrollScreen,
-  TapGuard,
 } from '../ui';
 
 interface ExportFileListProps {
@@ -51,7 +50,6 @@ export function ExportFileList({ files, period, onClose }: ExportFileListProps) 
               runTask('Couldn’t save every file there. Try another folder.', saveAllFiles)
             }
           />
-          <TapGuard />
         </ActionBar>
       }
     >

@@ -26,7 +26,11 @@ export function useFieldBinding<Values extends FieldValues, Value>({
   const frameProps: FieldFrameProps = { label, hint, error: fieldState.error?.message };
   return {
     value: field.value as Value,
-    setValue: field.onChange as (value: Value) => void,
+    /** Also marks the field as touched, which tells a value that was entered from a prefilled one. */
+    setValue(value: Value) {
+      field.onChange(value);
+      field.onBlur();
+    },
     frameProps,
   };
 }

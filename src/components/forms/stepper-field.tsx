@@ -17,12 +17,12 @@ export function StepperField<Values extends FieldValues>({
       style={{ textAlign: 'center', marginHorizontal: -SPACING.xs }}
       leading={
         <View style={{ marginLeft: -SPACING.md }}>
-          <IconAction icon="remove" label="One fewer" onPress={() => onStep(-1)} />
+          <IconAction isRepeatable icon="remove" label="One fewer" onPress={() => onStep(-1)} />
         </View>
       }
       trailing={
         <View style={{ marginRight: -SPACING.md }}>
-          <IconAction icon="add" label="One more" onPress={() => onStep(1)} />
+          <IconAction isRepeatable icon="add" label="One more" onPress={() => onStep(1)} />
         </View>
       }
     />

@@ -10,6 +10,7 @@ import {
   removeSupplierOrder,
   saveSupplierOrder,
   type DomainErrorParameters,
+  type Expense,
   type Purchase,
   type SupplierOrderInput,
 } from '@/domain';
@@ -29,7 +30,7 @@ import {
   QuantityField,
   useEditor,
 } from '../forms';
-import { Button, Card, FieldRow, TextButton } from '../ui';
+import { Banner, Button, Card, FieldRow, TextButton } from '../ui';
 import { MaterialPickerField } from './material-picker-field';
 import { createPurchaseSchema } from './purchase-form';
 import { PurchasePreview } from './purchase-preview';
@@ -39,11 +40,17 @@ interface PurchaseEditorProps {
   order?: SupplierOrderInput;
   /** The line of `order` from whose history the editor was opened. */
   openedLine?: Purchase;
+  replacedExpense?: Expense;
   prefill?: { materialId?: string; quantity?: number };
 }
 
 /** Creates a supplier order, or edits one as it was printed. */
-export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorProps) {
+export function PurchaseEditor({
+  order,
+  openedLine,
+  replacedExpense,
+  prefill,
+}: PurchaseEditorProps) {
   const { generateId } = useRuntime();
   const tables = useTables();
   const formatter = useFormatter();
@@ -67,15 +74,21 @@ export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorPro
         ),
         totalCost: formatter.formatAmountInput(line.totalCost),
       })) ?? [
-        { id: firstLineId, materialId, quantity: createInput(materialId, quantity), totalCost: '' },
+        {
+          id: firstLineId,
+          materialId,
+          quantity: createInput(materialId, quantity),
+          totalCost: formatter.formatAmountInput(replacedExpense?.amount),
+        },
       ],
       shippingAndTax: formatter.formatAmountInput(order?.shippingAndTax || undefined),
-      date: order?.date ?? today,
+      date: (order ?? replacedExpense)?.date ?? today,
     },
   );
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'fieldKey' });
   const createOrderInput = (output: z.output<typeof schema>): SupplierOrderInput => ({
     ...output,
+    replacedExpenseId: replacedExpense?.id,
     id,
     lines: output.lines.map((line, index) => ({
       ...line,
@@ -133,6 +146,12 @@ export function PurchaseEditor({ order, openedLine, prefill }: PurchaseEditorPro
         )
       }
     >
+      {replacedExpense && (
+        <Banner
+          accent="primary"
+          message={`Saving replaces the expense of ${formatter.formatCurrency(replacedExpense.amount)}.`}
+        />
+      )}
       {fields.map((field, index) => (
         <Card key={field.fieldKey}>
           <MaterialPickerField

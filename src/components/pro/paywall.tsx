@@ -20,7 +20,6 @@ import {
   Icon,
   Row,
   ScrollScreen,
-  TapGuard,
   type BannerProps,
 } from '../ui';
 import { STORE_DETAILS, SubscriptionLinks } from './subscription-terms';
@@ -110,7 +109,6 @@ export function Paywall({ reasonMessage }: { reasonMessage?: string }) {
             isBusy={isRunning}
             onPress={isPro ? navigateBack : () => runStoreRequest(purchaseOrLoadPrice)}
           />
-          <TapGuard key={String(isPro)} />
         </ActionBar>
       }
     >

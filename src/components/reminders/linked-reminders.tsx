@@ -11,22 +11,23 @@ export function PendingReminders({
   reminders,
   maxCount,
   action,
+  isLinkHidden,
 }: {
+  isLinkHidden?: boolean;
   reminders: readonly Reminder[];
   maxCount?: number;
   action?: LabeledAction;
 }) {
-  const statuses = listReminderStatuses(selectPendingReminders(reminders), useNow()).slice(
-    0,
-    maxCount,
-  );
+  const statuses = listReminderStatuses(selectPendingReminders(reminders), useNow())
+    .filter(({ state }) => state !== 'done')
+    .slice(0, maxCount);
   if (statuses.length === 0) return null;
   return (
     <Section title="Reminders" action={action}>
       <NotificationBanner />
       <ItemGroup>
         {statuses.map((status) => (
-          <ReminderItem key={status.reminder.id} status={status} />
+          <ReminderItem key={status.reminder.id} status={status} isLinkHidden={isLinkHidden} />
         ))}
       </ItemGroup>
     </Section>
@@ -36,6 +37,7 @@ export function PendingReminders({
 export function LinkedReminders({ recordId }: { recordId: string }) {
   return (
     <PendingReminders
+      isLinkHidden
       reminders={useTables().reminders.filter(
         ({ batchId, materialId }) => batchId === recordId || materialId === recordId,
       )}

@@ -4,23 +4,34 @@ import * as z from 'zod/mini';
 
 import { MAX_TITLE_LENGTH } from '@/constants/limits';
 import {
+  cancelSnooze,
   DEFAULT_REMINDER_TIME,
   endReminder,
   findRow,
   getBatchName,
+  getOpenOccurrence,
+  listReminderStatuses,
   removeReminder,
   reopenReminder,
   REPEAT_VALUES,
   saveReminder,
   type Reminder,
+  type Repeat,
 } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
 import { useNow } from '@/hooks/use-current-time';
 import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
-import { getDatePart, getTimePart, shiftDate } from '@/lib/calendar';
+import {
+  getDatePart,
+  getTimePart,
+  shiftDate,
+  type IsoDate,
+  type LocalDateTime,
+} from '@/lib/calendar';
 import { sortByName } from '@/lib/text-search';
 import { listOptions, REPEAT_LABELS } from '@/messages/labels';
+import { formatLocalDateTime } from '@/messages/phrases';
 
 import {
   ChoiceField,
@@ -58,10 +69,14 @@ export function ReminderEditor({
   const id = useRecordId(reminder?.id);
   const { batchId, materialId } = reminder ?? prefill ?? {};
   const material = findRow(tables, 'materials', materialId);
+  const [status] = listReminderStatuses(reminder ? [reminder] : [], now);
+  const dueAt =
+    status?.dueAt ?? `${getDatePart(shiftDate(now, 1, 'day'))}T${DEFAULT_REMINDER_TIME}`;
+  const isCureReminder = reminder?.kind === 'cure_ready';
   const { form, control, values, submitCommand } = useEditor(createSchema, {
     title: reminder?.title ?? (material ? `Restock ${material.name}` : ''),
-    date: getDatePart(reminder?.fireAt ?? shiftDate(now, 1, 'day')),
-    time: reminder ? getTimePart(reminder.fireAt) : DEFAULT_REMINDER_TIME,
+    date: getDatePart(dueAt),
+    time: getTimePart(dueAt),
     repeat: reminder?.repeat ?? 'none',
     linkedId: batchId ?? materialId ?? '',
   });
@@ -77,9 +92,18 @@ export function ReminderEditor({
     [tables, materialId],
   );
 
+  /** The fields show the due time. Untouched ones keep a series on its anchor, and a snooze in place. */
+  function getFireTime(date: IsoDate, time: string, repeat: Repeat): LocalDateTime {
+    const typed = `${date}T${time}`;
+    if (repeat !== reminder?.repeat || date !== getDatePart(dueAt)) return typed;
+    if (typed === dueAt) return reminder.fireAt;
+    return repeat === 'none' ? typed : `${getDatePart(reminder.fireAt)}T${time}`;
+  }
+
   return (
     <EditorScreen
       title={reminder ? 'Edit reminder' : 'Add reminder'}
+      subtitle={isCureReminder ? reminder.title : undefined}
       form={form}
       onSave={({ title, date, time, repeat, linkedId }) =>
         submitCommand(
@@ -88,11 +112,14 @@ export function ReminderEditor({
             id,
             title,
             repeat,
-            fireAt: `${date}T${time}`,
+            fireAt: getFireTime(date, time, repeat),
             batchId: findRow(tables, 'batches', linkedId)?.id,
             materialId: findRow(tables, 'materials', linkedId)?.id,
           },
-          { message: 'Reminder saved' },
+          {
+            message: 'Reminder saved',
+            errorFields: { cure_date_range: 'date', batch_not_curing: 'date' },
+          },
         )
       }
       headerActions={
@@ -125,13 +152,22 @@ export function ReminderEditor({
           action={{ label: 'Reopen', onPress: () => runCommand(reopenReminder, { id }) }}
         />
       )}
-      <Card>
-        <TextInputField
-          control={control}
-          name="title"
-          label="Title"
-          autoFocus={!reminder && !material}
+      {reminder && !reminder.done && dueAt === reminder.snoozedUntil && (
+        <Banner
+          accent="primary"
+          message={`Snoozed from ${formatLocalDateTime(getOpenOccurrence(reminder, now))}.`}
+          action={{ label: 'Cancel snooze', onPress: () => runCommand(cancelSnooze, { id }) }}
         />
+      )}
+      <Card>
+        {!isCureReminder && (
+          <TextInputField
+            control={control}
+            name="title"
+            label="Title"
+            autoFocus={!reminder && !material}
+          />
+        )}
         <DateField
           control={control}
           name="date"
@@ -153,8 +189,11 @@ export function ReminderEditor({
               : undefined
           }
         />
-        {reminder?.kind === 'cure_ready' ? (
-          <Banner accent="primary" message="The batch is marked cured at this time." />
+        {isCureReminder ? (
+          <Banner
+            accent="primary"
+            message="The batch is marked cured at this time. Another date changes its cure days."
+          />
         ) : (
           <>
             <ChoiceField

@@ -3,14 +3,18 @@ import { router } from 'expo-router';
 import { SPACING } from '@/constants/theme';
 import {
   completeReminder,
+  getBatchName,
+  getRow,
   reopenReminder,
   snoozeReminder,
   type ReminderStatus,
   type SnoozeInterval,
 } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
+import { useTables } from '@/hooks/use-tables';
 import { listOptions, REPEAT_LABELS } from '@/messages/labels';
 import { formatLocalDateTime, joinCaption } from '@/messages/phrases';
+import { openReminderLink } from '@/navigation/actions';
 
 import { AppText, Icon, IconAction, Row, TouchTarget, useMenu } from '../ui';
 
@@ -20,10 +24,21 @@ const SNOOZE_OPTIONS = listOptions<SnoozeInterval>({
   week: 'For a week',
 });
 
-export function ReminderItem({ status: { reminder, dueAt, state } }: { status: ReminderStatus }) {
+export function ReminderItem({
+  status: { reminder, dueAt, state },
+  isLinkHidden,
+}: {
+  status: ReminderStatus;
+  isLinkHidden?: boolean;
+}) {
+  const tables = useTables();
   const runCommand = useCommand();
   const showMenu = useMenu();
-  const { id, title, repeat } = reminder;
+  const { id, title, repeat, batchId, materialId } = reminder;
+  const linkedName = batchId
+    ? getBatchName(tables, getRow(tables, 'batches', batchId))
+    : materialId && getRow(tables, 'materials', materialId).name;
+  const linkName = isLinkHidden ? undefined : linkedName;
   const isDone = state === 'done';
 
   function toggleDone() {
@@ -81,9 +96,17 @@ export function ReminderItem({ status: { reminder, dueAt, state } }: { status: R
             state === 'upcoming' && dueAt === reminder.snoozedUntil && 'Snoozed',
             formatLocalDateTime(dueAt),
             repeat !== 'none' && REPEAT_LABELS[repeat],
+            !reminder.kind && linkName,
           )}
         </AppText>
       </TouchTarget>
+      {linkName !== undefined && (
+        <IconAction
+          icon={batchId ? 'flame-outline' : 'cube-outline'}
+          label={`Open ${linkName}`}
+          onPress={() => openReminderLink(reminder)}
+        />
+      )}
       {!isDone && (
         <IconAction icon="alarm-outline" label={`Snooze ${title}`} onPress={showSnoozeMenu} />
       )}

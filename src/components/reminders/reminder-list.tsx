@@ -26,7 +26,7 @@ export function ReminderList() {
         { key: 'Upcoming', items: filterByState('upcoming') },
         { key: 'Done', items: filterByState('done').reverse() },
       ]}
-      getItemKey={({ reminder }) => reminder.id}
+      getItemKey={({ reminder, state }) => `${reminder.id}:${state}`}
       renderItem={(status) => <ReminderItem status={status} />}
       emptyView={{
         icon: 'notifications',

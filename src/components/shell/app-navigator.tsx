@@ -1,7 +1,6 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { useStore } from 'zustand';
 
 import { startLifecycle } from '@/context/lifecycle';
 import { useRuntime } from '@/context/runtime';
@@ -9,14 +8,7 @@ import { createTablesOverride, TablesOverrideContext } from '@/context/tables-ov
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { useNotificationTaps } from '../reminders/use-notification-taps';
-import { TapGuard } from '../ui';
 import { RenderErrorScreen } from './render-error-screen';
-
-function NavigationTapGuard() {
-  const pathname = usePathname();
-  const closedSheetCount = useStore(useRuntime().overlays.state, (state) => state.closedSheetCount);
-  return <TapGuard key={`${pathname}:${closedSheetCount}`} />;
-}
 
 function ScreenScope({ children }: PropsWithChildren) {
   const [override] = useState(createTablesOverride);
@@ -37,7 +29,6 @@ export function AppNavigator() {
         unstable_screenErrorBoundary={RenderErrorScreen}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
       />
-      <NavigationTapGuard />
     </ThemeProvider>
   );
 }

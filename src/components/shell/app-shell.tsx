@@ -16,6 +16,7 @@ import { useRuntime } from '@/context/runtime';
 import { ThemeColorsContext } from '@/context/theme-colors';
 
 import { RecoveryScreen } from '../backup/recovery-screen';
+import { TapGuard } from '../ui';
 import { DialogHost } from './dialog-host';
 import { ToastHost } from './toast-host';
 
@@ -44,6 +45,7 @@ export function AppShell({ children }: PropsWithChildren) {
           <StatusBar style="auto" />
           {recoveryReason ? <RecoveryScreen reason={recoveryReason} /> : children}
           <ToastHost />
+          <TapGuard />
           <DialogHost />
         </ThemeColorsContext>
       </KeyboardProvider>

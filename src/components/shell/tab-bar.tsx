@@ -31,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <TouchTarget
               key={name}
               role="tab"
+              isRepeatable
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_DURATION_MS } from '@/constants/motion';
 import { CONTENT_FRAME, RADII, SPACING } from '@/constants/theme';
-import { useRuntime } from '@/context/runtime';
+import { recordPress } from '@/context/last-press';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 
 import { AppText } from './app-text';
@@ -23,7 +23,6 @@ export function BottomSheet({
   onClose,
   children,
 }: PropsWithChildren<{ title: string; onClose(): void }>) {
-  const { overlays } = useRuntime();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue<number>(SPACING.xxl);
@@ -32,8 +31,7 @@ export function BottomSheet({
   useEffect(() => {
     Keyboard.dismiss();
     offset.set(withTiming(0, { duration: SHEET_DURATION_MS }));
-    return overlays.recordSheetClosed;
-  }, [offset, overlays]);
+  }, [offset]);
 
   return (
     <Modal
@@ -53,7 +51,10 @@ export function BottomSheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={(event) => {
+            recordPress(event);
+            onClose();
+          }}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <Animated.View
@@ -75,7 +76,7 @@ export function BottomSheet({
           </Row>
           {children}
         </Animated.View>
-        <TapGuard key={title} />
+        <TapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -9,10 +9,16 @@ export function IconAction({
   icon,
   label,
   accent,
+  isRepeatable,
   onPress,
-}: LabeledAction & { icon: GlyphName; accent?: AccentName }) {
+}: LabeledAction & { icon: GlyphName; isRepeatable?: boolean; accent?: AccentName }) {
   return (
-    <TouchTarget aria-label={label} onPress={() => onPress()} style={{ alignItems: 'center' }}>
+    <TouchTarget
+      aria-label={label}
+      isRepeatable={isRepeatable}
+      onPress={() => onPress()}
+      style={{ alignItems: 'center' }}
+    >
       {accent ? (
         <IconTile name={icon} accent={accent} size={SIZES.touchTarget} />
       ) : (

@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { PRESSED_SCALE, SPRING_CONFIG } from '@/constants/motion';
+import { recordPress } from '@/context/last-press';
 import { logFailure } from '@/lib/logging';
 
 const ScalablePressable = Animated.createAnimatedComponent(Pressable);
@@ -21,7 +22,8 @@ export function SpringPressable({ style, onPress, ...props }: SpringPressablePro
       role="button"
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      onPress={() => {
+      onPress={(event) => {
+        recordPress(event);
         impactAsync(ImpactFeedbackStyle.Light).catch((error: unknown) =>
           logFailure('impactAsync', error),
         );

@@ -1,16 +1,41 @@
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/motion';
+import { lastPressStore } from '@/context/last-press';
 
-/** Absorbs touches briefly after it mounts, so that a double tap cannot hit newly shown controls. */
+const GUARD_SIZE = 56;
+
+/**
+ * Briefly covers the spot of the last press, so that a double tap acts once and cannot hit a control
+ * that moves under the finger. Taps anywhere else go through.
+ */
 export function TapGuard() {
-  const [isActive, setIsActive] = useState(true);
+  const { position } = useStore(lastPressStore);
   useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    if (!position) return undefined;
+    const timer = setTimeout(
+      () => lastPressStore.setState({ position: undefined }),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
     return () => clearTimeout(timer);
-  }, []);
-  return isActive ? (
-    <View testID="tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
-  ) : null;
+  }, [position]);
+  if (!position) return null;
+  return (
+    <View
+      testID="tap-guard"
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={{
+        position: 'absolute',
+        left: position.x - GUARD_SIZE / 2,
+        top: position.y - GUARD_SIZE / 2,
+        right: 0,
+        bottom: 0,
+        maxWidth: GUARD_SIZE,
+        maxHeight: GUARD_SIZE,
+      }}
+    />
+  );
 }

@@ -7,16 +7,24 @@ import {
 } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
+import { recordPress } from '@/context/last-press';
+
+interface TouchTargetProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  /** Each of several quick taps counts, as on a stepper. */
+  isRepeatable?: boolean;
+}
 
 /** A pressable of at least the minimum touch size that dims while pressed. Cheap enough for list rows. */
-export function TouchTarget({
-  style,
-  ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
+export function TouchTarget({ style, isRepeatable, onPress, ...props }: TouchTargetProps) {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={(event) => {
+        if (!isRepeatable) recordPress(event);
+        onPress?.(event);
+      }}
       {...props}
     />
   );

@@ -118,6 +118,18 @@ function migrateSeries(expenses: Format1Tables['expenses']) {
   });
 }
 
+/** A batch keeps one cure reminder: its pending one, else its last. The others become ordinary. */
+function migrateReminders(reminders: Format1Tables['reminders']) {
+  const cureReminders = sortByKey(
+    reminders.filter(({ kind }) => kind),
+    ({ done }) => Number(!done),
+  );
+  const keptIds = new Map(cureReminders.map(({ batchId, id }) => [batchId, id]));
+  return reminders.map(({ kind, ...reminder }) =>
+    keptIds.get(reminder.batchId) === reminder.id ? { ...reminder, kind } : reminder,
+  );
+}
+
 export function migrateFormat1To2(tables: Format1Tables) {
   return {
     ...tables,
@@ -131,6 +143,7 @@ export function migrateFormat1To2(tables: Format1Tables) {
     burnTests: [],
     ...migrateSales(tables.sales),
     expenses: tables.expenses.map(({ recurrence, ...expense }) => expense),
+    reminders: migrateReminders(tables.reminders),
     expenseSeries: migrateSeries(tables.expenses),
   };
 }

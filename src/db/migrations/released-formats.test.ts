@@ -4,6 +4,7 @@ import * as domain from '@/domain';
 import { createDevice } from '../../../dev/testing/device';
 import { createLedger, DATE, JANUARY } from '../../../dev/testing/ledger';
 import { parseBackup, serializeBackup } from '../backup-format';
+import { decodeTables } from '../decode-tables';
 import datedBackupV1 from '../fixtures/backup-v1-dated.json';
 import backupV1 from '../fixtures/backup-v1.json';
 import datedStorageV1 from '../fixtures/storage-v1-dated.json';
@@ -162,4 +163,14 @@ describe('format 1 records that were entered out of order', () => {
       { seriesId: 'future-series', nextDate: '2027-02-28' },
     ]);
   });
+});
+
+test('of two format 1 cure reminders of one batch, the pending one keeps following it', () => {
+  const { reminders } = datedBackupV1.tables;
+  const pending = reminders.find(({ id }) => id === 'cure-pending');
+  const { tables } = decodeTables(1, {
+    ...datedBackupV1.tables,
+    reminders: [pending, { ...pending, id: 'ticked', done: true }],
+  });
+  expect(tables.reminders.map(({ kind }) => kind)).toEqual(['cure_ready', undefined]);
 });

@@ -1,19 +1,26 @@
 import { RANGES } from '@/constants/limits';
-import { toIsoDate, type IsoDate } from '@/lib/calendar';
+import { toIsoDate, toLocalDateTime, type IsoDate } from '@/lib/calendar';
 import type { MinorUnits } from '@/lib/decimal';
 
 import { listBatchUses } from '../ledger/batch-cost';
 import { countSoldUnits } from '../ledger/batch-units';
 import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
-import { getLatestTime } from '../queries/reminders';
+import { isPendingCureReminder } from '../queries/cure-reminders';
+import { getDueTime, getLatestTime } from '../queries/reminders';
 import type { Batch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import type { BatchMovement } from '../schemas/movement';
-import { filterRows, findRow, getRow, trimOptionalText, upsertRow } from '../schemas/rows';
+import {
+  filterRows,
+  findRow,
+  getRow,
+  trimOptionalText,
+  updateRows,
+  upsertRow,
+} from '../schemas/rows';
 import { assertIntegerInRange } from './assertions';
 import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
 import { defineCommand, type Command } from './command';
-import { endCureReminders } from './cure-reminders';
 import { replaceMovements } from './movement-rows';
 
 interface OpeningStockInput {
@@ -56,10 +63,25 @@ export const saveOpeningStockBatch = defineCommand<OpeningStockInput>(
 export const markBatchCured = defineCommand<{ id: string; date?: IsoDate }>(
   (tables, { id, date }, context) => {
     const batch = getProducedBatch(tables, id);
-    const curedDate = batch.curedDate ?? date ?? toIsoDate(context.now);
-    return endCureReminders(upsertRow(tables, 'batches', { ...batch, curedDate }), id);
+    const curedDate =
+      batch.curedDate ?? getLatestTime(date ?? toIsoDate(context.now), batch.pourDate);
+    return upsertRow(tables, 'batches', { ...batch, curedDate });
   },
 );
+
+const clearCuredDate = defineCommand<{ id: string }>((tables, { id }) =>
+  upsertRow(tables, 'batches', { ...getProducedBatch(tables, id), curedDate: undefined }),
+);
+
+/** Its cure reminder reopens, unless that is already due and would cure the batch again. */
+export const markBatchNotCured: Command<{ id: string }> = (tables, { id }, context) => {
+  const now = toLocalDateTime(context.now);
+  return updateRows(clearCuredDate(tables, { id }, context), 'reminders', (reminder) =>
+    isPendingCureReminder(reminder, id) && getDueTime(reminder, now) <= now
+      ? { ...reminder, done: true }
+      : reminder,
+  );
+};
 
 export const cancelBatch = defineCommand<{ id: string }>((tables, { id }, context) => {
   const batch = getRow(tables, 'batches', id);
@@ -71,18 +93,15 @@ export const cancelBatch = defineCommand<{ id: string }>((tables, { id }, contex
     });
   }
   assertBatchStatus(batch, ['planned', 'poured', 'cured']);
-  const next = endCureReminders(
-    upsertRow(
-      filterRows(tables, 'burnTests', (burnTest) => burnTest.batchId !== id),
-      'batches',
-      {
-        ...batch,
-        status: 'cancelled',
-        unitsRemaining: 0,
-        writeOffs: [],
-      },
-    ),
-    id,
+  const next = upsertRow(
+    filterRows(tables, 'burnTests', (burnTest) => burnTest.batchId !== id),
+    'batches',
+    {
+      ...batch,
+      status: 'cancelled',
+      unitsRemaining: 0,
+      writeOffs: [],
+    },
   );
   const reversals = listBatchUses(tables, id).map((use): BatchMovement => ({
     ...use,

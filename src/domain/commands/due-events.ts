@@ -1,11 +1,11 @@
 import { getDatePart, toLocalDateTime } from '@/lib/calendar';
 
+import { isPendingCureReminder } from '../queries/cure-reminders';
 import { getDueTime } from '../queries/reminders';
 import { isProduced } from '../schemas/batch';
 import { findRow } from '../schemas/rows';
 import { markBatchCured } from './batches';
 import type { Command } from './command';
-import { isPendingCureReminder } from './cure-reminders';
 import { generateDueExpenses } from './expense-series';
 
 /** Applies the effects of elapsed time: recurring expenses and cure reminders. Idempotent. */

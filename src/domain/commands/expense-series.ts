@@ -1,7 +1,13 @@
 import { shiftDate, toIsoDate, type IsoDate } from '@/lib/calendar';
 import type { Frequency } from '@/lib/recurrence';
 
-import { getSeriesStatus, listDueDates, listSeriesEntries } from '../queries/expense-series';
+import {
+  getSeriesStatus,
+  listDueDates,
+  listFutureEntries,
+  listSeriesEntries,
+  needsCatchUpConfirmation,
+} from '../queries/expense-series';
 import { DomainError } from '../schemas/errors';
 import {
   expenseSchema,
@@ -10,7 +16,15 @@ import {
   type ExpenseSeries,
 } from '../schemas/expense';
 import { dateSchema } from '../schemas/fields';
-import { getRow, parseRow, trimOptionalText, upsertRow } from '../schemas/rows';
+import {
+  filterRows,
+  getRow,
+  parseRow,
+  removeRow,
+  trimOptionalText,
+  updateRows,
+  upsertRow,
+} from '../schemas/rows';
 import type { Tables } from '../schemas/tables';
 import type { Command, CommandContext } from './command';
 
@@ -43,13 +57,46 @@ export function advanceSeries(
   return entries.length === 0 ? next : { ...next, expenses: next.expenses.concat(entries) };
 }
 
-export const generateDueExpenses: Command<void> = (tables, _input, context) =>
-  tables.expenseSeries
-    .filter((series) => listDueDates(series, toIsoDate(context.now)).length > 0)
+/** Leaves a series that needs confirmation to `catchUpExpenseSeries`. */
+export const generateDueExpenses: Command<void> = (tables, _input, context) => {
+  const today = toIsoDate(context.now);
+  return tables.expenseSeries
+    .filter(
+      (series) =>
+        !needsCatchUpConfirmation(series, today) && listDueDates(series, today).length > 0,
+    )
     .reduce((next, series) => advanceSeries(next, series, context), tables);
+};
+
+/** Brings each series that needs confirmation up to today, with or without its missed entries. */
+export const catchUpExpenseSeries: Command<{ addsEntries: boolean }> = (
+  tables,
+  { addsEntries },
+  context,
+) => {
+  const today = toIsoDate(context.now);
+  const skipped = addsEntries ? {} : { processedThroughDate: shiftDate(today, -1, 'day') };
+  return tables.expenseSeries
+    .filter((series) => needsCatchUpConfirmation(series, today))
+    .reduce((next, series) => advanceSeries(next, { ...series, ...skipped }, context), tables);
+};
+
+/** Removes what every series added after today. Each entry is added again when it falls due. */
+export const removeFutureSeriesEntries: Command<void> = (tables, _input, context) => {
+  const today = toIsoDate(context.now);
+  const entries = new Set(
+    tables.expenseSeries.flatMap((series) => listFutureEntries(tables, series, today)),
+  );
+  return updateRows(
+    filterRows(tables, 'expenses', (expense) => !entries.has(expense)),
+    'expenseSeries',
+    (series) =>
+      series.processedThroughDate > today ? { ...series, processedThroughDate: today } : series,
+  );
+};
 
 /**
- * Changes future entries only, and restarts a stopped series. An unchanged schedule keeps its anchor,
+ * Changes future entries only, and restarts a stopped series. A date on its schedule keeps its anchor,
  * such as the 31st.
  */
 export const saveExpenseSeries: Command<SeriesInput> = (tables, input, context) => {
@@ -67,9 +114,11 @@ export const saveExpenseSeries: Command<SeriesInput> = (tables, input, context) 
       lastEntryDate,
     });
   }
+  const processedThroughDate = shiftDate(nextDate, -1, 'day');
+  const keepsAnchor = getSeriesStatus({ ...series, processedThroughDate }).nextDate === nextDate;
   return advanceSeries(
     tables,
-    { ...series, anchorDate: nextDate, processedThroughDate: shiftDate(nextDate, -1, 'day') },
+    { ...series, processedThroughDate, anchorDate: keepsAnchor ? series.anchorDate : nextDate },
     context,
   );
 };
@@ -78,4 +127,11 @@ export const stopExpenseSeries: Command<{ seriesId: string }> = (tables, { serie
   upsertRow(tables, 'expenseSeries', {
     ...getRow(tables, 'expenseSeries', seriesId),
     frequency: undefined,
+  });
+
+/** Its entries stay, as ordinary expenses. */
+export const removeExpenseSeries: Command<{ seriesId: string }> = (tables, input) =>
+  updateRows(removeRow(tables, 'expenseSeries', input.seriesId), 'expenses', (expense) => {
+    const { seriesId, ...unlinked } = expense;
+    return seriesId === input.seriesId ? unlinked : expense;
   });

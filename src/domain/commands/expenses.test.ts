@@ -84,3 +84,52 @@ test('stopping keeps past entries, and resuming does not add them again', () => 
   advanceToDate(ledger, '2027-05-31');
   expect(listDates(ledger)).toEqual(['2027-01-31', '2027-02-28', '2027-05-31']);
 });
+
+test('restarting a Saturday series on a Saturday adds that day’s entry, once', () => {
+  const ledger = createLedger('2027-03-06T08:00');
+  const input = { ...BOOTH, date: '2027-03-06', repeat: 'weekly' };
+  for (const date of ['2027-03-06', '2027-03-27', '2027-03-27']) {
+    advanceToDate(ledger, date);
+    ledger.runCommand(domain.saveExpense, input);
+    ledger.runCommand(domain.stopExpenseSeries, { seriesId: 'booth' });
+  }
+  expect(listDates(ledger)).toEqual(['2027-03-06', '2027-03-27']);
+});
+
+test.each([
+  [true, []],
+  [false, ['2027-03-28']],
+])('a series from a future date (stopped: %s) books %j', (isStopped, expected) => {
+  const ledger = createLedger('2027-03-15T08:00');
+  ledger.runCommand(domain.saveExpense, { ...BOOTH, date: '2027-03-28' });
+  expect(listDates(ledger)).toEqual([]);
+  if (isStopped) ledger.runCommand(domain.stopExpenseSeries, { seriesId: 'booth' });
+  advanceToDate(ledger, '2027-04-01');
+  expect(listDates(ledger)).toEqual(expected);
+});
+
+test('a jump of ten years adds nothing until confirmed, and a wrong confirmation can be taken back', () => {
+  const ledger = createSeriesLedger();
+  advanceToDate(ledger, '2037-01-31');
+  expect(listDates(ledger)).toHaveLength(1);
+  ledger.runCommand(domain.catchUpExpenseSeries, { addsEntries: true });
+  expect(listDates(ledger)).toHaveLength(121);
+  advanceToDate(ledger, '2027-02-01');
+  ledger.runCommand(domain.removeFutureSeriesEntries);
+  advanceToDate(ledger, '2027-03-31');
+  expect(listDates(ledger)).toEqual(['2027-01-31', '2027-02-28', '2027-03-31']);
+});
+
+test('the next date can go back to any day after the latest remaining entry', () => {
+  const ledger = createSeriesLedger();
+  advanceToDate(ledger, '2037-01-15');
+  ledger.runCommand(domain.catchUpExpenseSeries, { addsEntries: false });
+  advanceToDate(ledger, '2027-02-10');
+  ledger.runCommand(domain.saveExpenseSeries, {
+    ...BOOTH,
+    seriesId: 'booth',
+    frequency: 'monthly',
+    nextDate: '2027-02-01',
+  });
+  expect(listDates(ledger)).toEqual(['2027-01-31', '2027-02-01']);
+});

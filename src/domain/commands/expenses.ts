@@ -1,11 +1,10 @@
 import { shiftDate, toIsoDate, type IsoDate } from '@/lib/calendar';
 
-import { findIndependentSeries, listSeriesEntries } from '../queries/expense-series';
-import { getLatestTime } from '../queries/reminders';
-import { expenseSchema, type Expense, type ExpenseSeries } from '../schemas/expense';
+import { findIndependentSeries, getRestartThreshold } from '../queries/expense-series';
+import { expenseSchema, type Expense } from '../schemas/expense';
 import type { Repeat } from '../schemas/reminder';
 import { findRow, parseRow, removeRow, upsertRow } from '../schemas/rows';
-import type { RecordTables, Tables } from '../schemas/tables';
+import type { Tables } from '../schemas/tables';
 import type { Command } from './command';
 import { advanceSeries, normalizeExpenseDetails, stopExpenseSeries } from './expense-series';
 
@@ -13,14 +12,6 @@ type ExpenseInput = Omit<Expense, 'seriesId'> & {
   /** Defaults to the stored frequency. Ignored once the series is independent of this expense. */
   repeat?: Repeat;
 };
-
-/** A stopped series resumes today, because its earlier occurrences were already added or skipped. */
-function getRestartThreshold(tables: RecordTables, series: ExpenseSeries, today: IsoDate): IsoDate {
-  return getLatestTime(
-    series.processedThroughDate === today ? today : shiftDate(today, -1, 'day'),
-    listSeriesEntries(tables, series.id).at(-1)?.date,
-  );
-}
 
 /** With a repeat, also starts a series. One that starts after today books nothing until then. */
 export const saveExpense: Command<ExpenseInput> = (tables, input, context) => {

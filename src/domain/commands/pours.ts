@@ -1,9 +1,10 @@
 import { RANGES } from '@/constants/limits';
-import { countDaysBetween, type IsoDate } from '@/lib/calendar';
+import { toIsoDate, type IsoDate } from '@/lib/calendar';
 import { roundQuantity } from '@/lib/decimal';
 import type { Grams } from '@/lib/units';
 
 import { listBatchUses } from '../ledger/batch-cost';
+import { getCureDate } from '../ledger/cure-reminders';
 import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
 import { lacksFragrance } from '../queries/costing';
 import { listDensities, type MaterialNeed } from '../queries/needs';
@@ -13,7 +14,13 @@ import {
   diffLines,
   sumMaterialQuantity,
 } from '../queries/pour-lines';
-import { isProduced, type Batch, type PourChanges, type RecipeSnapshot } from '../schemas/batch';
+import {
+  isProduced,
+  type Batch,
+  type PourChanges,
+  type ProducedBatch,
+  type RecipeSnapshot,
+} from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import type { BatchMovement } from '../schemas/movement';
 import { listFormulaMaterialIds } from '../schemas/recipe';
@@ -22,7 +29,6 @@ import type { RecordTables, Tables } from '../schemas/tables';
 import { assertInRange, assertLineCount, assertWholeVessels } from './assertions';
 import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
 import { defineCommand, type Command, type CommandContext } from './command';
-import { shiftCureReminders } from './cure-reminders';
 import { replaceMovements } from './movement-rows';
 import { assertValidSubstitutions } from './recipes';
 
@@ -163,6 +169,19 @@ export const planAndPourBatch: Command<PlanInput> = (tables, input, context) => 
   );
 };
 
+/** A cure date that moves into the future undoes the cure, and no batch is cured before its pour. */
+function getCorrectedCuredDate(
+  batch: ProducedBatch,
+  { pourDate, cureDays = batch.cureDays }: PourInput,
+  today: IsoDate,
+): IsoDate | undefined {
+  const { curedDate } = batch;
+  const [storedCureDate, cureDate] = [getCureDate(batch), getCureDate({ pourDate, cureDays })];
+  if (!curedDate || (cureDate === storedCureDate && curedDate >= pourDate)) return curedDate;
+  if (cureDate > today) return undefined;
+  return curedDate < pourDate || curedDate === storedCureDate ? cureDate : curedDate;
+}
+
 /** Works from the formula stored with the batch, unless `usesCurrentRecipe` is set. */
 export const correctPour = defineCommand<PourInput & { usesCurrentRecipe?: boolean }>(
   (tables, input, context) => {
@@ -175,7 +194,7 @@ export const correctPour = defineCommand<PourInput & { usesCurrentRecipe?: boole
     const basis = input.usesCurrentRecipe
       ? createPourBasis(tables, batch.recipeId)
       : batch.recipeSnapshot;
-    const next = recordPour(tables, batch, basis, input, context);
-    return shiftCureReminders(next, batch.id, countDaysBetween(batch.pourDate, input.pourDate));
+    const curedDate = getCorrectedCuredDate(batch, input, toIsoDate(context.now));
+    return recordPour(tables, { ...batch, curedDate }, basis, input, context);
   },
 );

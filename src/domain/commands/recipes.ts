@@ -17,7 +17,7 @@ import {
 } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
 import { assertInRange, assertLineCount, assertUniqueName, assertWholeVessels } from './assertions';
-import type { Command } from './command';
+import { defineCommand, type Command } from './command';
 import { assertUnitAllowed } from './materials';
 
 function assertValidFormula(tables: RecordTables, formula: Formula): void {
@@ -58,7 +58,7 @@ function assertFormulaUnits(tables: RecordTables, formula: Formula): void {
   assertUsableAs(formula.vesselMaterialId, 'vessel');
 }
 
-export const saveRecipe: Command<Omit<Recipe, 'archived'>> = (tables, input) => {
+export const saveRecipe = defineCommand<Omit<Recipe, 'archived'>>((tables, input) => {
   const existing = findRow(tables, 'recipes', input.id);
   if (!existing) assertBelowFreeLimit(tables, 'recipe_limit');
   assertUniqueName(tables, 'recipes', input);
@@ -73,7 +73,7 @@ export const saveRecipe: Command<Omit<Recipe, 'archived'>> = (tables, input) => 
     notes: trimOptionalText(input.notes),
     archived: existing?.archived ?? false,
   });
-};
+});
 
 export const setRecipeArchived: Command<{ id: string; archived: boolean }> = (
   tables,

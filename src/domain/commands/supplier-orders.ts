@@ -30,7 +30,7 @@ export interface PurchaseInput extends OrderLine {
 
 /** Saves one purchase per line, each including its share of `shippingAndTax` by line value. */
 export const saveSupplierOrder = defineCommand<SupplierOrderInput>(
-  (tables, { id, date, shippingAndTax, lines }, context) => {
+  (tables, { id, date, shippingAndTax, lines, replacedExpenseId }, context) => {
     assertLineCount(lines.length);
     assertInRange('lines.length', lines.length, {
       min: 1,
@@ -57,8 +57,9 @@ export const saveSupplierOrder = defineCommand<SupplierOrderInput>(
       const totalCost = line.totalCost + shippingShare;
       return { ...line, type: 'purchase', date, orderId: id, lineIndex, shippingShare, totalCost };
     });
+    const next = replacedExpenseId ? removeRow(tables, 'expenses', replacedExpenseId) : tables;
     return replaceMovements(
-      upsertRow(tables, 'supplierOrders', { id, date, shippingAndTax }),
+      upsertRow(next, 'supplierOrders', { id, date, shippingAndTax }),
       listOrderLines(tables, id),
       purchases,
     );

@@ -10,9 +10,9 @@ import {
 import { memoizeByIdentity } from '@/lib/memoize';
 
 import { countSoldUnits, countWrittenOffUnits } from '../ledger/batch-units';
+import { getBatchName } from '../ledger/cure-reminders';
 import type { ReplayEntry } from '../ledger/replay';
 import { getStockHistory } from '../ledger/stock-history';
-import { getBatchName } from '../queries/batches';
 import { summarizeBurnTest } from '../queries/burn-tests';
 import { calculateRecipeCosting, findCostOmissions, listBatchCostLines } from '../queries/costing';
 import { calculateMaterialValue } from '../queries/materials';

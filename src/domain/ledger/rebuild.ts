@@ -6,6 +6,7 @@ import { mapRows } from '../schemas/rows';
 import { createEmptyTables, type BusinessTables } from '../schemas/tables';
 import { repriceBatches } from './batch-cost';
 import { deriveBatchUnits } from './batch-units';
+import { deriveCureReminders } from './cure-reminders';
 import { findLastPricedMovement, getStockHistory, listHistoryChanges } from './stock-history';
 
 function deriveStockLevel(tables: BusinessTables, material: Material): Material {
@@ -42,11 +43,13 @@ export function rebuildDerivedFields<Facts extends BusinessTables>(
     ...changedMaterials.map((material) => material.id),
   ]);
   const repriced = { ...facts, batches: repriceBatches(facts, historyChanges) };
+  const batches = deriveBatchUnits(baseline, repriced);
   return {
     ...facts,
     materials: mapRows(facts.materials, (material) =>
       materialIds.has(material.id) ? deriveStockLevel(facts, material) : material,
     ),
-    batches: deriveBatchUnits(baseline, repriced),
+    batches,
+    reminders: deriveCureReminders(baseline, { ...facts, batches }),
   };
 }

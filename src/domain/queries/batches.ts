@@ -1,21 +1,14 @@
-import { countDaysBetween, shiftDate, type IsoDate } from '@/lib/calendar';
+import { countDaysBetween, type IsoDate } from '@/lib/calendar';
 import type { MinorUnits } from '@/lib/decimal';
 
+import { getCureDate } from '../ledger/cure-reminders';
 import { isProduced, type Batch, type ProducedBatch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import { getRow } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
 
-export function getBatchName(tables: RecordTables, batch: Batch): string {
-  return `${getRow(tables, 'recipes', batch.recipeId).name} #${batch.batchNumber}`;
-}
-
 export function getNextBatchNumber(tables: RecordTables): number {
   return tables.batches.reduce((highest, batch) => Math.max(highest, batch.batchNumber), 0) + 1;
-}
-
-export function getCureDate(batch: Batch): IsoDate {
-  return shiftDate(batch.pourDate, batch.cureDays, 'day');
 }
 
 export function getCureProgress(batch: Batch, today: IsoDate) {

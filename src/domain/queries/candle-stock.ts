@@ -2,9 +2,9 @@ import type { IsoDate } from '@/lib/calendar';
 import { groupByKey } from '@/lib/collections';
 import { memoizeByIdentity } from '@/lib/memoize';
 
+import { getCureDate } from '../ledger/cure-reminders';
 import type { Batch } from '../schemas/batch';
 import type { RecordTables } from '../schemas/tables';
-import { getCureDate } from './batches';
 
 const groupOpenBatches = memoizeByIdentity((batches: readonly Batch[]) =>
   groupByKey(

@@ -1,9 +1,10 @@
-import type { IsoDate } from '@/lib/calendar';
+import { shiftDate, type IsoDate } from '@/lib/calendar';
 import { getNextOccurrence, listOccurrences } from '@/lib/recurrence';
 
 import { sortInLedgerOrder } from '../ledger/stock-history';
 import type { Expense, ExpenseSeries } from '../schemas/expense';
 import type { RecordTables } from '../schemas/tables';
+import { getLatestTime } from './reminders';
 
 export interface SeriesStatus {
   seriesId: string;
@@ -67,4 +68,37 @@ export function findIndependentSeries(
     category === expense.category &&
     note === expense.note;
   return mirrorsExpense ? undefined : status;
+}
+
+const MAX_AUTOMATIC_CATCH_UP_MONTHS = 12;
+
+/** True when the series is so far behind that the device's clock may be wrong. */
+export function needsCatchUpConfirmation(series: ExpenseSeries, today: IsoDate): boolean {
+  const { nextDate } = getSeriesStatus(series);
+  return (
+    nextDate !== undefined && nextDate < shiftDate(today, -MAX_AUTOMATIC_CATCH_UP_MONTHS, 'month')
+  );
+}
+
+/** Lists the entries that a series added for dates after today, as it does under a wrong clock. */
+export function listFutureEntries(
+  tables: RecordTables,
+  series: ExpenseSeries,
+  today: IsoDate,
+): Expense[] {
+  return series.processedThroughDate > today
+    ? listSeriesEntries(tables, series.id).filter(({ date }) => date > today)
+    : [];
+}
+
+/** A stopped series resumes today, because its earlier occurrences were already added or skipped. */
+export function getRestartThreshold(
+  tables: RecordTables,
+  series: ExpenseSeries,
+  today: IsoDate,
+): IsoDate {
+  return getLatestTime(
+    series.processedThroughDate === today ? today : shiftDate(today, -1, 'day'),
+    listSeriesEntries(tables, series.id).at(-1)?.date,
+  );
 }

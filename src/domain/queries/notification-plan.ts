@@ -4,7 +4,14 @@ import { sortByKey } from '@/lib/collections';
 import { findNextOccurrenceIndex, getOccurrence, type Series } from '@/lib/recurrence';
 
 import type { Reminder } from '../schemas/reminder';
-import { getDueTime, getLatestTime, getReminderSeries, selectPendingReminders } from './reminders';
+import {
+  getDueTime,
+  getFirstOpenIndex,
+  getLatestTime,
+  getOpenOccurrence,
+  getReminderSeries,
+  selectPendingReminders,
+} from './reminders';
 
 type NotificationTrigger =
   | { type: 'date' }
@@ -56,21 +63,25 @@ function createRequest(
 
 function listReminderRequests(reminder: Reminder, now: LocalDateTime): NotificationRequest[] {
   const series = getReminderSeries(reminder);
-  const singleTime = series ? reminder.snoozedUntil : getDueTime(reminder, now);
-  const requests = singleTime && singleTime > now ? [createRequest(reminder, singleTime)] : [];
+  const [occurrence, dueAt] = [getOpenOccurrence(reminder, now), getDueTime(reminder, now)];
+  const isSnoozed = dueAt !== occurrence;
+  const requests = (isSnoozed || !series) && dueAt > now ? [createRequest(reminder, dueAt)] : [];
   if (!series) return requests;
 
-  const nextIndex = findNextOccurrenceIndex(
-    series,
-    getLatestTime(now, reminder.snoozedUntil, reminder.lastCompletedOccurrence),
+  const nextIndex = Math.max(
+    getFirstOpenIndex(reminder, series),
+    findNextOccurrenceIndex(series, isSnoozed ? getLatestTime(now, occurrence) : now),
   );
   const trigger = findNativeTrigger(series, nextIndex, now);
   const length = trigger ? 1 : DATED_OCCURRENCES_PER_SERIES;
-  return requests.concat(
-    Array.from({ length }, (_, offset) =>
-      createRequest(reminder, getOccurrence(series, nextIndex + offset), trigger),
-    ),
+  const occurrences = Array.from({ length }, (_, offset) =>
+    createRequest(reminder, getOccurrence(series, nextIndex + offset), trigger),
   );
+  // A snooze that ends on a later occurrence needs no request of its own.
+  const snoozes = requests.filter(({ timestamp }) =>
+    occurrences.every((other) => other.timestamp !== timestamp),
+  );
+  return sortByKey([...snoozes, ...occurrences], ({ timestamp }) => timestamp);
 }
 
 /** Returns the requests that the OS should hold: every reminder's next occurrence, then later ones. */

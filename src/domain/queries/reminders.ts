@@ -1,4 +1,4 @@
-import type { LocalDateTime } from '@/lib/calendar';
+import { getDatePart, type LocalDateTime } from '@/lib/calendar';
 import { sortByKey } from '@/lib/collections';
 import { findNextOccurrenceIndex, getOccurrence, type Series } from '@/lib/recurrence';
 
@@ -28,35 +28,48 @@ export function getLatestTime(
   );
 }
 
+/** Completion is by date, so that a new time of day brings back no completed occurrence. */
+export function getFirstOpenIndex({ lastCompletedOccurrence }: Reminder, series: Series): number {
+  return lastCompletedOccurrence
+    ? findNextOccurrenceIndex(series, `${getDatePart(lastCompletedOccurrence)}T23:59`)
+    : 0;
+}
+
 /** Returns the latest missed occurrence, else the first one that is not completed. */
 export function getOpenOccurrence(reminder: Reminder, now: LocalDateTime): LocalDateTime {
   const series = getReminderSeries(reminder);
   if (!series) return reminder.fireAt;
-  const { lastCompletedOccurrence } = reminder;
-  const firstOpenIndex = lastCompletedOccurrence
-    ? findNextOccurrenceIndex(series, lastCompletedOccurrence)
-    : 0;
-  return getOccurrence(series, Math.max(firstOpenIndex, findNextOccurrenceIndex(series, now) - 1));
+  return getOccurrence(
+    series,
+    Math.max(getFirstOpenIndex(reminder, series), findNextOccurrenceIndex(series, now) - 1),
+  );
 }
 
+/** A snooze postpones its own occurrence only. */
 export function getDueTime(reminder: Reminder, now: LocalDateTime): LocalDateTime {
-  return getLatestTime(getOpenOccurrence(reminder, now), reminder.snoozedUntil);
+  const occurrence = getOpenOccurrence(reminder, now);
+  const { snoozedUntil, snoozedOccurrence = occurrence } = reminder;
+  return snoozedOccurrence === occurrence ? getLatestTime(occurrence, snoozedUntil) : occurrence;
 }
 
-/** Returns the status of each reminder, earliest due time first. */
+/**
+ * Returns the pending statuses, then the done ones, each earliest first. A running series also has a
+ * done status for its last completed occurrence.
+ */
 export function listReminderStatuses(
   reminders: readonly Reminder[],
   now: LocalDateTime,
 ): ReminderStatus[] {
-  const statuses = reminders.map((reminder): ReminderStatus => {
-    if (reminder.done)
-      return {
-        reminder,
-        dueAt: reminder.lastCompletedOccurrence ?? reminder.fireAt,
-        state: 'done',
-      };
+  const pending = selectPendingReminders(reminders).map((reminder): ReminderStatus => {
     const dueAt = getDueTime(reminder, now);
     return { reminder, dueAt, state: dueAt <= now ? 'overdue' : 'upcoming' };
   });
-  return sortByKey(statuses, (status) => status.dueAt);
+  const done = reminders
+    .filter((reminder) => reminder.done || reminder.lastCompletedOccurrence)
+    .map((reminder): ReminderStatus => ({
+      reminder,
+      dueAt: reminder.lastCompletedOccurrence ?? reminder.fireAt,
+      state: 'done',
+    }));
+  return [pending, done].flatMap((statuses) => sortByKey(statuses, (status) => status.dueAt));
 }

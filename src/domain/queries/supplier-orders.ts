@@ -18,6 +18,8 @@ export interface OrderLine {
 
 export interface SupplierOrderInput extends SupplierOrder {
   lines: readonly OrderLine[];
+  /** An expense that was really this order, and is removed with the same commit. */
+  replacedExpenseId?: string;
 }
 
 export function isOrderLine(movement: StockMovement, orderId: string): movement is Purchase {

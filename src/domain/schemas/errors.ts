@@ -9,6 +9,8 @@ export type DomainErrorCode =
   | 'fractional_vessel'
   | 'not_first_purchase'
   | 'empty_pour'
+  | 'batch_not_curing'
+  | 'cure_date_range'
   | 'recipe_archived'
   | 'unit_mismatch'
   | 'weight_increased'

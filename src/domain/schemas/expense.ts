@@ -8,6 +8,9 @@ import { createIntegerSchema, dateSchema, idSchema, noteSchema } from './fields'
 export const EXPENSE_CATEGORY_VALUES = [
   'booth_fee',
   'shipping_supplies',
+  'postage',
+  'advertising',
+  'insurance',
   'equipment',
   'software',
   'travel',

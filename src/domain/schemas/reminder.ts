@@ -17,9 +17,17 @@ export const reminderSchema = z.object({
   batchId: z.optional(idSchema),
   materialId: z.optional(idSchema),
   snoozedUntil: z.optional(localDateTimeSchema),
+  /** The occurrence that `snoozedUntil` postpones. Absent means whichever is open. */
+  snoozedOccurrence: z.optional(localDateTimeSchema),
   lastCompletedOccurrence: z.optional(localDateTimeSchema),
   done: z.boolean(),
 });
 
+export const NO_SNOOZE = { snoozedUntil: undefined, snoozedOccurrence: undefined };
+
 export type Reminder = z.infer<typeof reminderSchema>;
+export type ReminderInput = Omit<
+  Reminder,
+  'done' | 'lastCompletedOccurrence' | keyof typeof NO_SNOOZE
+>;
 export type Repeat = Reminder['repeat'];

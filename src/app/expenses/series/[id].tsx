@@ -1,10 +1,10 @@
 import { ExpenseSeriesEditor } from '@/components/expenses/expense-series-editor';
-import { MissingRecordScreen } from '@/components/shell/missing-record-screen';
-import { findExpenseSeries } from '@/domain';
-import { useRouteParams } from '@/hooks/use-route-params';
-import { useTables } from '@/hooks/use-tables';
+import { RecordRoute } from '@/components/shell/record-route';
 
-export default function ExpenseSeriesRoute() {
-  const series = findExpenseSeries(useTables(), useRouteParams().getText('id'));
-  return series ? <ExpenseSeriesEditor series={series} /> : <MissingRecordScreen />;
+export default function ExpenseSeriesEditorRoute() {
+  return (
+    <RecordRoute tableName="expenseSeries">
+      {(series) => <ExpenseSeriesEditor series={series} />}
+    </RecordRoute>
+  );
 }
