@@ -106,7 +106,7 @@ test.describe('taps from the dashboard', () => {
 
   test('a one-item sale takes 3', async ({ app }) => {
     await app.tapButton('New sale');
-    await app.getItem('Lavender Tin #1', app.getSection('Tap to add')).click();
+    await app.tapItem('Lavender Tin');
     await app.tapButton('Save');
     await expect(app.getFigure('estimated-profit')).toHaveText('$10.50');
   });

@@ -23,7 +23,15 @@ test('several files can be saved together, and a failed write is shown', async (
   await app.tapButton('Save all');
   await expect
     .poll(() => fileNames.sort())
-    .toEqual(['batches', 'materials', 'movements', 'recipe-components', 'recipes']);
+    .toEqual([
+      'batches',
+      'materials',
+      'movements',
+      'recipe-components',
+      'recipes',
+      'supplier-orders',
+      'year-summary',
+    ]);
 });
 
 test('a refused backup file names the cause and changes nothing', async ({ app }) => {

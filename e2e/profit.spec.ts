@@ -37,8 +37,8 @@ test('a suggested price becomes the price of the next sale', async ({ app }) => 
   await app.tapButton('Use this price');
   await app.saveFields();
   await app.tapButton('New sale');
-  await app.tapItem('10 available');
-  await expect(app.getField('Price each')).toHaveValue('15.74');
+  await app.tapItem('10 curing');
+  await expect(app.getField('Total')).toHaveValue('15.74');
 });
 
 test('the report, the batch and the recipe agree, and totals open their lines', async ({
@@ -55,7 +55,7 @@ test('the report, the batch and the recipe agree, and totals open their lines', 
   await expect(app.getItem('Materials')).toContainText('$67.50');
   await app.tapItem('Marketplace');
   await app.expectText('Less $2.54 fees and $4.50 cost leaves $14.96');
-  await expect(app.getItem('Lavender Tin #1')).toHaveCount(1);
+  await expect(app.getItem('Lavender Tin')).toHaveCount(1);
 
   await page.goto('/batches/batch');
   await expect(app.getItem('Profit so far')).toContainText('$45.96');
@@ -74,13 +74,13 @@ test('editing and deleting a sale update the list and return its units', async (
     ['batch', 6, 2000],
   ]);
   await app.openApp('/sales', ledger.tables);
-  await app.tapItem('Lavender Tin #1');
-  await app.getButton('Remove Lavender Tin #1').first().click();
-  await app.tapButton('One fewer');
+  await app.tapItem('10 × Lavender Tin');
+  await app.tapButton('Edit');
+  await app.getField('Quantity, Lavender Tin').first().fill('0');
+  await app.tapButton(/^One fewer/);
   await app.saveFields();
   await expect(app.getFigure()).toHaveText('$100.00');
   expect(await app.readTable('batches')).toMatchObject([{ status: 'poured', unitsRemaining: 5 }]);
-  await app.tapItem('Lavender Tin #1');
   await app.tapButton('Delete sale');
   await app.expectText('No sales yet');
   await app.tapButton('Undo');
@@ -139,7 +139,7 @@ test('periods select the sales by date, and custom periods need Pro', async ({ a
   await app.fillFields({ From: '2026-11-30' });
   await expect(app.getFigure('estimated-profit')).toHaveText('$7.00');
   await assertScreenQuality(app, 'state-custom-period');
-  await app.tapButton(/^Profit by month/);
+  await app.tapButton('Dec 2026 · $10.00');
   await app.expectText('Revenue from 1 sale');
 });
 
@@ -150,7 +150,9 @@ test.describe('in America/Chicago', () => {
     await app.openApp('/', createPouredLedger().tables);
     await page.clock.setSystemTime(new Date('2027-01-31T19:30-06:00'));
     await page.goto('/sales/new?batchId=batch');
-    await app.saveFields({ 'Price each': '10' });
+    await app.fillFields({ 'Price each': '10' });
+    await app.tapButton('Just this once');
+    await app.saveFields();
     await expect(app.getFigure('estimated-profit')).toHaveText('$5.50');
     expect(await app.readTable('sales')).toMatchObject([{ date: '2027-01-31' }]);
   });

@@ -37,8 +37,7 @@ for (const { locale, formatAmount, formatInput, ...maker } of MAKERS) {
 
     test('a season from an empty app to a restored backup', async ({ app, page }) => {
       test.slow();
-      const expectSummary = (text) =>
-        expect(app.getFigure('editor-summary')).toHaveText(formatAmount(text));
+
       const expectProfit = (text) =>
         expect(app.getFigure('estimated-profit')).toHaveText(formatAmount(text));
       await app.openApp();
@@ -122,12 +121,17 @@ for (const { locale, formatAmount, formatInput, ...maker } of MAKERS) {
 
       await test.step('sell at a market', async () => {
         await app.tapButton('New sale');
-        await app.tapItem('Fig Jar #1');
-        await app.tapItem('Fig Jar #1');
-        await app.tapButton('One more');
+        await app.tapItem('Fig Jar');
+        await app.tapItem('Fig Jar');
+        await app.tapButton('One more, Fig Jar');
+        await app.tapButton('Price and batch, Fig Jar');
         await app.tapButton('Add one at another price');
-        await app.fillFields({ 'Price each': '15', 'Fees (optional)': formatInput('1.91') });
-        await expectSummary('73.50');
+        await app.fillFields({ 'Price each': '15' });
+        await app.tapButton('Done');
+        await app.tapButton('Fees and more');
+        await app.fillFields({ Fees: formatInput('1.91') });
+        await app.tapButton('Done');
+        await expect(app.getField('Total')).toHaveValue(formatInput('73.50'));
         await app.saveFields();
         await app.tapButton('Add expense');
         await app.selectChoice('Booth fee');

@@ -35,6 +35,7 @@ const date = fc.constantFrom(
 const amount = fc.integer({ min: 0, max: 20_000 });
 const quantity = fc.oneof(createHundredthsArbitrary(0, 5000), fc.nat(100));
 const count = fc.integer({ min: 0, max: 14 });
+const smallAmount = fc.oneof(fc.constant(0), fc.nat(900));
 const smallCount = fc.integer({ min: 1, max: 6 });
 const repeat = fc.constantFrom(...domain.REPEAT_VALUES);
 const category = fc.constantFrom(...domain.EXPENSE_CATEGORY_VALUES);
@@ -149,11 +150,44 @@ const COMMAND_FIELDS = {
     date,
     fees: amount,
     channel: fc.constantFrom(...domain.SALE_CHANNELS),
-    lines: fc.array(fc.record({ id: fc.uuid(), batchId, qty: smallCount, unitPrice: amount }), {
-      minLength: 1,
-      maxLength: 3,
-    }),
+    lines: fc
+      .array(
+        fc.oneof(
+          ...[{ batchId }, { recipeId }].map((source) =>
+            fc.record({ ...source, qty: smallCount, unitPrice: amount }),
+          ),
+        ),
+        { maxLength: 3 },
+      )
+      .map((lines) => lines.map((line, index) => ({ ...line, id: `line-${index}` }))),
+    channelLabel: fc.constantFrom(undefined, 'Riverside'),
+    isTaxIncluded: fc.boolean(),
+    ...Object.fromEntries(
+      ['discount', 'shippingCharged', 'otherAmount', 'tax', 'postage'].map((name) => [
+        name,
+        smallAmount,
+      ]),
+    ),
   },
+  saveRefund: {
+    id: createIdArbitrary('refund', 2),
+    saleId,
+    date,
+    amount: smallAmount,
+    feesReturned: smallAmount,
+    returnedLines: fc.array(
+      fc.record({ lineId: createIdArbitrary('line', 2), qty: fc.constantFrom(1, 2) }),
+      { maxLength: 2 },
+    ),
+  },
+  removeRefund: { id: createIdArbitrary('refund', 2), saleId },
+  movePlaceholderSales: { batchId },
+  saveOutlet: {
+    id: createIdArbitrary('outlet', 1),
+    name: fc.constantFrom('Riverside', 'Hill'),
+    channel: fc.constantFrom(...domain.SALE_CHANNELS),
+  },
+  removeOutlet: { id: createIdArbitrary('outlet', 1) },
   removeSale: { id: saleId },
   saveExpense: { id: expenseId, date, category, amount, repeat, note: fc.string() },
   saveExpenseSeries: {
@@ -202,7 +236,11 @@ const INPUT_ARBITRARIES = {
     })),
 };
 const WEIGHTS = {
-  saveSale: 6,
+  saveReminder: 3,
+  completeReminder: 3,
+  reopenReminder: 3,
+  saveSale: 14,
+  saveRefund: 10,
   savePurchase: 4,
   planAndPourBatch: 2,
   saveStockCount: 2,

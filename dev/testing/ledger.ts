@@ -52,6 +52,9 @@ export function createLedger(now = NOW) {
       addMovement(domain.saveStockCount, { materialId, countedQuantity, date }),
     adjustStock: (materialId, quantity, reason, date) =>
       addMovement(domain.saveAdjustment, { materialId, quantity, reason, date }),
+    generateId,
+    addCandles: (id, count, unitCost, date, recipeId = 'recipe') =>
+      ledger.runCommand(domain.saveOpeningStockBatch, { id, recipeId, count, unitCost, date }),
     getProfit: (period = ALL_TIME) => domain.calculateProfit(ledger.tables, period),
     addRecipe: (overrides = {}) =>
       ledger.runCommand(domain.saveRecipe, createRecipeInput(overrides)),

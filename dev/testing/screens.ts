@@ -27,14 +27,37 @@ export function createScreenTables(isExtreme) {
   });
   ledger.countStock('cotton-wick', 90, DATE);
   ledger.pourBatch('batch', 12, { recipeId: 'vanilla-jar', pourDate: '2026-12-30', cureDays: 7 });
+  ledger.runCommand(domain.saveOutlet, {
+    id: 'outlet',
+    name: isExtreme ? LONG_NAME : 'Winter fair',
+    channel: 'market',
+    cardFeePercent: 2.6,
+    taxPercent: 8.25,
+    isTaxIncluded: true,
+  });
   ledger.addSale(
     'sale',
     [
       ['batch', 1, getAmount(2200)],
       ['batch', 2, 1800],
     ],
-    { fees: getAmount(120), channelLabel: isExtreme ? LONG_NAME : 'Saturday market' },
+    {
+      fees: getAmount(120),
+      outletId: 'outlet',
+      paymentMethod: 'card',
+      discount: 300,
+      tax: 419,
+      isTaxIncluded: true,
+    },
   );
+  ledger.runCommand(domain.saveRefund, {
+    id: 'refund',
+    saleId: 'sale',
+    date: DATE,
+    amount: 1800,
+    feesReturned: 0,
+    returnedLines: [{ lineId: 'sale-1', qty: 1 }],
+  });
   ledger.runCommand(domain.saveWriteOff, {
     id: 'write-off',
     batchId: 'batch',
@@ -87,6 +110,11 @@ export const STATIC_ROUTES = [
   '/batches/opening-stock',
   '/sales',
   '/sales/new',
+  '/sales/day',
+  '/outlets',
+  '/outlets/new',
+  '/batches/suggestions',
+  '/report/year',
   '/expenses',
   '/expenses/new',
   '/reminders',
@@ -128,6 +156,9 @@ export const RECORD_ROUTES = [
   '/batches/batch/write-off?writeOffId=write-off',
   '/batches/batch/notes',
   '/sales/sale',
+  '/sales/sale/edit',
+  '/sales/sale/refund?refundId=refund',
+  '/outlets/outlet',
   '/expenses/expense',
   '/expenses/series/shop-plan',
   '/reminders/count-reminder',
@@ -149,7 +180,9 @@ export const OVERLAY_STEPS = [
   ['/batches/batch/edit', /^Coconut wax/],
   ['/batches/batch/notes', 'Label code', 'Temperatures'],
   ['/materials/soy-wax/replace', /^Coconut wax/],
-  ['/sales/sale', 'One more', 'Back'],
+  ['/sales/sale/edit', /^One more/, 'Back'],
+  ['/sales/sale/edit', /^Price and batch/],
+  ['/sales/sale/edit', /fees$/],
   ['/sales/sale', 'Delete sale'],
   ['/expenses', 'By category'],
   ['/expenses/new', 'Save'],

@@ -19,8 +19,10 @@ function listLayoutViolations() {
     const isOutsideWindow =
       (left < -1 || right > innerWidth + 1) &&
       !element.closest('[role=radiogroup], [data-testid=horizontal-scroller]');
-    if (isText && (element.scrollWidth > element.clientWidth + 1 || isOutsideWindow))
-      violations.push(`overflow: ${description}`);
+    const isClipped =
+      element.scrollWidth > element.clientWidth + 1 &&
+      getComputedStyle(element).textOverflow !== 'ellipsis';
+    if (isText && (isClipped || isOutsideWindow)) violations.push(`overflow: ${description}`);
   }
   if (document.documentElement.scrollWidth > innerWidth) violations.push('overflow: document');
   return violations;

@@ -18,6 +18,8 @@ export const RANGES = {
   fragranceLoad: { min: 0, max: 15 },
   waxPercent: { min: 0.01, max: 100 },
   percent: { min: 0, max: 100 },
+  pricePercent: { min: 0, max: 1000 },
+  coverDays: { min: 1, max: 365 },
   candleCount: { min: 1, max: 1000 },
   cureDays: { min: 0, max: 90 },
   waterFactor: { min: 0.1, max: 2 },

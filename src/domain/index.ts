@@ -41,7 +41,7 @@ export {
   type StockCorrection,
   type StockMovement,
 } from './schemas/movement';
-export { SALE_CHANNELS, type SaleChannel } from './schemas/outlet';
+export { SALE_CHANNELS, type Outlet, type SaleChannel } from './schemas/outlet';
 export {
   calculateBlendTotal,
   listFormulaMaterialIds,
@@ -49,8 +49,14 @@ export {
   type Recipe,
 } from './schemas/recipe';
 export { REPEAT_VALUES, type Reminder, type Repeat } from './schemas/reminder';
-export { findRow, getRow } from './schemas/rows';
-export { type Sale } from './schemas/sale';
+export { findRow, getRow, indexById } from './schemas/rows';
+export {
+  countReturnedUnits,
+  PAYMENT_METHODS,
+  type Refund,
+  type Sale,
+  type SaleLine,
+} from './schemas/sale';
 export { CURRENCY_SYMBOL_PATTERN, settingsSchema, type Settings } from './schemas/settings';
 export {
   BUSINESS_TABLE_NAMES,
@@ -76,6 +82,13 @@ export { getBatchName, getCureDate } from './ledger/cure-reminders';
 export { findIntegrityViolation, type IntegrityViolation } from './ledger/integrity';
 export { rebuildDerivedFields } from './ledger/rebuild';
 export { calculatePurchaseUnitCost, type ReplayEntry } from './ledger/replay';
+export {
+  calculateAmountPaid,
+  calculateRevenue,
+  listSalePostings,
+  type SaleAmounts,
+  type SalePosting,
+} from './ledger/sale-postings';
 export { getStockHistory } from './ledger/stock-history';
 
 export {
@@ -83,10 +96,18 @@ export {
   getBatchSize,
   getCureProgress,
   getProducedBatch,
+  isListedBatch,
   isPourOrPlan,
 } from './queries/batches';
 export { listRecipeBurnTests, summarizeBurnTest } from './queries/burn-tests';
-export { getCandleStock } from './queries/candle-stock';
+export {
+  countRecentSales,
+  getCandleStock,
+  listOpenBatches,
+  listProductionSuggestions,
+  listStockedRecipes,
+  RECENT_SALES_DAYS,
+} from './queries/candle-stock';
 export {
   calculateRecipeCosting,
   calculateRecipeUnitCost,
@@ -134,6 +155,13 @@ export { calculateMaterialNeeds, findDensity, splitFillWeight } from './queries/
 export { planNotifications, type NotificationRequest } from './queries/notification-plan';
 export { listOrderConflicts, type OrderConflict } from './queries/order-conflicts';
 export {
+  calculateOutletFees,
+  calculateOutletTax,
+  findPrefillPrice,
+  getOutletFeeRates,
+  hasCardFee,
+} from './queries/outlets';
+export {
   calculateMaxProducibleCount,
   calculateReservedStock,
   describeRecordedPour,
@@ -159,11 +187,11 @@ export {
 } from './queries/reminders';
 export { calculateRestockTotal, listRestockItems } from './queries/restock';
 export {
-  calculateRevenue,
+  allocateBatches,
+  allocateSaleLines,
+  countAvailableUnits,
   countBatchUnits,
-  findPrefillPrice,
   listSellableBatches,
-  type SellableBatch,
 } from './queries/sales';
 export {
   calculateOrderTotal,
@@ -204,7 +232,10 @@ export {
   saveOpeningStock,
   saveStockCount,
 } from './commands/movements';
-export { correctPour, planAndPourBatch, planBatch, pourBatch } from './commands/pours';
+export { removeOutlet, saveOutlet, setOutletArchived } from './commands/outlets';
+export { repricePlaceholder } from './commands/placeholders';
+export { planBatch, planBatches } from './commands/plans';
+export { correctPour, planAndPourBatch, pourBatch } from './commands/pours';
 export {
   removeRecipe,
   replaceMaterialInRecipes,
@@ -222,7 +253,14 @@ export {
   snoozeReminder,
   type SnoozeInterval,
 } from './commands/reminders';
-export { removeSale, saveSale } from './commands/sales';
+export {
+  movePlaceholderSales,
+  removeRefund,
+  removeSale,
+  saveRefund,
+  saveSale,
+  type SaleInput,
+} from './commands/sales';
 export { saveEntitlement, saveSettings, updateInstallation } from './commands/settings';
 export {
   markOpeningStock,
@@ -236,21 +274,30 @@ export { removeWriteOff, saveWriteOff } from './commands/write-offs';
 export {
   calculateBatchProfit,
   calculateProfitByChannel,
+  calculateProfitByOutlet,
   calculateProfitByRecipe,
-  selectSales,
-  type SaleFilter,
+  summarizeSalesDay,
 } from './reports/breakdown';
 export {
   calculateMarginPercent,
   calculateMonthlyProfit,
   calculateProfit,
   calculateProfitAfterLosses,
-  calculateSalesProfit,
+  findFirstProfitDate,
   listIncompleteCostBatches,
   type ProfitEstimate,
-  type SalesProfit,
 } from './reports/estimate';
+export {
+  calculateSalesProfit,
+  countPostingUnits,
+  selectPostings,
+  selectSales,
+  sumPostings,
+  type SaleFilter,
+  type SalesProfit,
+} from './reports/postings';
 export { calculateLossTotal, listStockLosses, type StockLoss } from './reports/stock-losses';
-export { calculateStockValue } from './reports/stock-value';
+export { calculateStockTotal, calculateStockValue } from './reports/stock-value';
+export { calculateYearSummary, listRecordYears } from './reports/year-summary';
 
 export { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from './export/csv-files';

@@ -12,3 +12,14 @@ export function memoizeByIdentity<Argument extends object, Result extends object
     return result;
   };
 }
+
+/** Caches `compute` per argument value, for as long as the returned function lives. */
+export function memoizeByValue<Argument extends string | number, Result>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const cache = new Map<Argument, Result>();
+  return (argument) => {
+    if (!cache.has(argument)) cache.set(argument, compute(argument));
+    return cache.get(argument) as Result;
+  };
+}

@@ -111,8 +111,8 @@ export function createNumberFormatter(options: FormatOptions) {
     formatBulkCost,
     formatNumber,
     // Editor text omits grouping separators, which would be ambiguous after a partial edit.
-    formatNumberInput: (value: number, minDecimals = 0) =>
-      formatMagnitude(value, minDecimals, 3, ''),
+    formatNumberInput: (value: number | undefined, minDecimals = 0) =>
+      value === undefined ? '' : formatMagnitude(value, minDecimals, 3, ''),
     formatAmountInput: (amount: MinorUnits | undefined) =>
       amount === undefined ? '' : formatMagnitude(convertToMajorUnits(amount), 2, 2, ''),
     formatQuantityInput: (quantity: number, unit: InputUnit) =>

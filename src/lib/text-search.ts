@@ -1,3 +1,5 @@
+import { memoizeByIdentity, memoizeByValue } from './memoize';
+
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 function normalizeText(text: string): string {
@@ -15,12 +17,14 @@ export function filterByQuery<Item>(
 ): readonly Item[] {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
-  return items.filter((item) => {
-    const text = normalizeText(getText(item));
-    return words.every((word) => text.includes(word));
+  const isMatch = memoizeByValue((text: string) => {
+    const normalized = normalizeText(text);
+    return words.every((word) => normalized.includes(word));
   });
+  return items.filter((item) => isMatch(getText(item)));
 }
 
-export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
-  return [...items].sort((left, right) => nameCollator.compare(left.name, right.name));
-}
+export const sortByName = memoizeByIdentity(
+  <Item extends { name: string }>(items: readonly Item[]): readonly Item[] =>
+    [...items].sort((left, right) => nameCollator.compare(left.name, right.name)),
+);

@@ -55,6 +55,26 @@ function describeDomainError({ code, parameters }: DomainError): string {
       return 'This batch isn’t curing any more, so its reminder has ended.';
     case 'cure_date_range':
       return `Choose a date up to ${RANGES.cureDays.max} days after the pour on ${formatDate(String(parameters.pourDate))}.`;
+    case 'empty_sale':
+      return 'Tap a candle to add it to the sale.';
+    case 'discount_too_large':
+      return 'The discount can’t be more than the candles come to.';
+    case 'tax_too_large':
+      return 'The tax can’t be more than the amount paid.';
+    case 'empty_refund':
+      return 'Enter an amount, or a candle that came back.';
+    case 'refund_before_sale':
+      return `A refund can’t come before its sale on ${formatDate(String(parameters.date))}.`;
+    case 'refund_too_large':
+      return 'A sale’s refunds can’t add up to more than was paid.';
+    case 'fees_returned_too_large':
+      return 'The fees returned can’t be more than the sale’s fees.';
+    case 'return_too_large':
+      return 'More candles would be returned than were sold.';
+    case 'return_in_use':
+      return 'A returned candle has been sold or written off since. Change that first.';
+    case 'outlet_in_use':
+      return 'This has sales or expenses. Archived, it stays out of your way and keeps them.';
     case 'empty_pour':
       return 'A pour needs at least one material.';
     case 'unit_not_allowed':

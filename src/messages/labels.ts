@@ -10,6 +10,7 @@ import type {
   WriteOff,
 } from '@/domain';
 
+export const ESTIMATE_DISCLAIMER = 'Estimates only — not financial or tax advice.';
 export const INCOMPLETE_COST_LABEL = 'Cost incomplete';
 
 export const MATERIAL_CATEGORY_LABELS: Record<MaterialCategory, string> = {
@@ -41,11 +42,17 @@ export const WRITE_OFF_REASON_LABELS: Record<WriteOff['reason'], string> = {
   gift: 'Gift',
   damaged: 'Damaged',
   failed_batch: 'Failed batch',
+  replacement: 'Free replacement',
   other: 'Other',
 };
 
 export const MELT_POOL_LABELS = { partial: 'Partial', full: 'Full', deep: 'Deep' };
 export const SOOT_LABELS = { none: 'None', light: 'Light', heavy: 'Heavy' };
+
+export const TAX_MODE_LABELS = { included: 'In the prices', added: 'Added on top' };
+export const PAYMENT_LABELS = { cash: 'Cash', card: 'Card' };
+export const NO_OUTLET_LABEL = 'Elsewhere';
+export const OTHER_AMOUNTS_LABEL = 'Shipping, tips and other';
 
 export const CHANNEL_LABELS: Record<SaleChannel, string> = {
   market: 'Market',
@@ -75,6 +82,10 @@ export const TABLE_LABELS: Record<TableName | ExportName, string> = {
   movements: 'Stock movements',
   supplierOrders: 'Supplier orders',
   burnTests: 'Burn tests',
+  sale_totals: 'Sale totals and refunds',
+  year_summary: 'Year summary',
+  supplier_orders: 'Supplier orders',
+  expense_series: 'Repeating expenses',
   burn_tests: 'Burn tests',
   outlets: 'Markets and shops',
   expenseSeries: 'Repeating expenses',

@@ -1,8 +1,17 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { getRow, type Installation, type Recipe, type RecordTables, type Tables } from '@/domain';
+import {
+  getRow,
+  type Installation,
+  type Recipe,
+  type RecordTables,
+  type Sale,
+  type Tables,
+} from '@/domain';
 import { ALL_TIME, formatDate, type LocalDateTime, type Period } from '@/lib/calendar';
 import type { NumberFormatter } from '@/lib/number-format';
 import { deviceLocale } from '@/services/device-locale';
+
+import { CHANNEL_LABELS } from './labels';
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -65,4 +74,8 @@ export function describeAddedEntries(
     added[0] &&
     `Saving also adds ${formatCount(added.length, 'expense')}, from ${formatDate(added[0].date)}.`
   );
+}
+
+export function describeVenue(tables: RecordTables, { channel, outletId }: Sale): string {
+  return joinCaption(CHANNEL_LABELS[channel], outletId && getRow(tables, 'outlets', outletId).name);
 }

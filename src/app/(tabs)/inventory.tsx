@@ -1,1 +1,1 @@
-export { InventoryList as default } from '@/components/inventory/inventory-list';
+export { InventoryTab as default } from '@/components/inventory/inventory-tab';

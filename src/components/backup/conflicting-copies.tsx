@@ -1,4 +1,4 @@
-import { calculateProfit, calculateStockValue, RECORD_TABLE_NAMES, type Tables } from '@/domain';
+import { calculateProfit, calculateStockTotal, RECORD_TABLE_NAMES, type Tables } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { ALL_TIME } from '@/lib/calendar';
 import { TABLE_LABELS } from '@/messages/labels';
@@ -17,7 +17,6 @@ export function ConflictingCopies({ copies, onKeep }: ConflictingCopiesProps) {
     (name) => JSON.stringify(copies[0][name]) !== JSON.stringify(copies[1][name]),
   );
   return copies.map((tables, index) => {
-    const { materials, candles } = calculateStockValue(tables);
     const label = `Keep copy ${index + 1}`;
     return (
       <Section key={label} title={`Copy ${index + 1}`}>
@@ -34,7 +33,7 @@ export function ConflictingCopies({ copies, onKeep }: ConflictingCopiesProps) {
             title="Profit, all time"
             value={formatCurrency(calculateProfit(tables, ALL_TIME).profit)}
           />
-          <ValueRow title="Stock value" value={formatCurrency(materials.total + candles.total)} />
+          <ValueRow title="Stock value" value={formatCurrency(calculateStockTotal(tables))} />
         </ItemGroup>
         <Button label={label} variant="tinted" onPress={() => onKeep(label, tables)} />
       </Section>

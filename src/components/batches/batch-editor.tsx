@@ -8,7 +8,7 @@ import { PourEditor } from './pour-editor';
 
 export function BatchEditor({ batch }: { batch: Batch }) {
   if (batch.status === 'planned') return <PlanEditor batch={batch} />;
-  if (!isProduced(batch)) return <Redirect href={`/batches/${batch.id}`} />;
+  if (!isProduced(batch) || batch.placeholder) return <Redirect href={`/batches/${batch.id}`} />;
   return batch.isOpeningStock ? (
     <ExistingCandlesEditor batch={batch} />
   ) : (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { BATCH_STATUSES, getBatchName, type BatchStatus } from '@/domain';
+import { BATCH_STATUSES, getBatchName, isListedBatch, type BatchStatus } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
 import { groupByKey } from '@/lib/collections';
 import { filterByQuery } from '@/lib/text-search';
@@ -17,7 +17,7 @@ export function BatchList() {
   const tables = useTables();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<BatchStatus | 'all'>('all');
-  const batches = useMemo(() => tables.batches.toReversed(), [tables.batches]);
+  const batches = useMemo(() => tables.batches.filter(isListedBatch).reverse(), [tables.batches]);
   const batchesByStatus = useMemo(() => groupByKey(batches, (batch) => batch.status), [batches]);
   const items = filterByQuery(
     status === 'all' ? batches : (batchesByStatus.get(status) ?? []),

@@ -3,17 +3,16 @@ import { router } from 'expo-router';
 import { calculateBatchProfit, calculateProfitAfterLosses, type Batch } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
-import { formatDate } from '@/lib/calendar';
 import { sortByKey } from '@/lib/collections';
 
-import { SaleListItem } from '../sales/sale-list-item';
+import { getPostingKey, PostingItem } from '../sales/posting-item';
 import { ItemGroup, Section, ValueRow } from '../ui';
 
 const VISIBLE_SALE_COUNT = 5;
 
 export function BatchSales({ batch }: { batch: Batch }) {
   const { formatCurrency } = useFormatter();
-  const { sales, ...totals } = calculateBatchProfit(useTables(), batch);
+  const { postings: sales, ...totals } = calculateBatchProfit(useTables(), batch);
   if (sales.length === 0 && totals.stockLosses === 0) return null;
   const openSales = () => router.push(`/sales?batchId=${batch.id}`);
   return (
@@ -49,8 +48,8 @@ export function BatchSales({ batch }: { batch: Batch }) {
             {sortByKey(sales, ({ date }) => date)
               .slice(-VISIBLE_SALE_COUNT)
               .reverse()
-              .map((sale) => (
-                <SaleListItem key={sale.id} sale={sale} title={formatDate(sale.date)} />
+              .map((posting) => (
+                <PostingItem key={getPostingKey(posting)} posting={posting} isDated />
               ))}
           </ItemGroup>
         </Section>

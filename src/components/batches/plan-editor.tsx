@@ -31,7 +31,7 @@ import { ProductionLimitRow } from '../recipes/production-limit-row';
 import { RecipePickerField } from '../recipes/recipe-picker-field';
 import { Banner, Button, Card, FieldRow, ItemGroup, ValueRow } from '../ui';
 import { NeedsList } from './needs-list';
-import { useCureReminderOffer } from './use-cure-reminder-offer';
+import { usePourOffers } from './use-pour-offers';
 
 function createSchema(numbers: NumberSchemas) {
   return z.object({
@@ -53,7 +53,7 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
   const today = useToday();
   const runCommand = useCommand();
   const id = useRecordId(batch?.id);
-  const { offerCureReminder } = useCureReminderOffer(id);
+  const { offerAfterPour } = usePourOffers(id);
   const { defaultCureDays } = tables.settings;
   const source = batch ?? prefill;
   const { form, control, schema, values, submitCommand, submitStockCommand } = useEditor(
@@ -91,7 +91,7 @@ export function PlanEditor({ batch, prefill }: PlanEditorProps) {
   async function savePour(fields: z.output<typeof schema>) {
     const options = { ...submitOptions, message: 'Pour saved' };
     if (await submitStockCommand(planAndPourBatch, createPlanInput(fields), options))
-      void offerCureReminder();
+      void offerAfterPour();
   }
 
   function prefillCount(recipeId: string) {

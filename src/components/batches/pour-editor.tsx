@@ -30,7 +30,7 @@ import {
 import { Banner, Card, Disclosure, TextButton } from '../ui';
 import { createLineInput, createPourMapper, createPourSchema, type PourFields } from './pour-form';
 import { PourLineFields } from './pour-line-fields';
-import { useCureReminderOffer } from './use-cure-reminder-offer';
+import { usePourOffers } from './use-pour-offers';
 
 /** Pours a planned batch, or corrects the pour of a produced one. */
 export function PourEditor({ batch }: { batch: Batch }) {
@@ -38,7 +38,7 @@ export function PourEditor({ batch }: { batch: Batch }) {
   const formatter = useFormatter();
   const today = useToday();
   const { id } = batch;
-  const { offerCureReminder } = useCureReminderOffer(id);
+  const { offerAfterPour, offerSaleMove } = usePourOffers(id);
   const isCorrection = isProduced(batch);
   const command: typeof correctPour = isCorrection ? correctPour : pourBatch;
   const storedEdits = createPourMapper(tables, batch, false)
@@ -84,7 +84,7 @@ export function PourEditor({ batch }: { batch: Batch }) {
         unit_mismatch: ({ substituteId }) => `edits.${getEditIndex(substituteId)}.materialId`,
       },
     });
-    if (change && !isCorrection) void offerCureReminder();
+    if (change) void (isCorrection ? offerSaleMove() : offerAfterPour());
   }
 
   function toggleRecipeSource() {

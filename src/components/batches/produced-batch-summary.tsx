@@ -11,7 +11,7 @@ import { formatDate } from '@/lib/calendar';
 import { joinCaption } from '@/messages/phrases';
 
 import { CostLines, CostOmissionsBanner } from '../recipes/cost-lines';
-import { FigureCard, Section } from '../ui';
+import { Banner, FigureCard, Section } from '../ui';
 import { formatCureProgress, getStatusBadge } from './batch-item';
 import { BatchSales } from './batch-sales';
 import { BatchUnitCounts, BatchWriteOffs } from './batch-units';
@@ -24,7 +24,7 @@ export function ProducedBatchSummary({ batch }: { batch: ProducedBatch }) {
   const { formatCurrency, formatQuantity } = useFormatter();
 
   const caption = joinCaption(
-    `${batch.isOpeningStock ? 'Existing candles, added' : 'Poured'} ${formatDate(batch.pourDate)}`,
+    `${batch.recipeSnapshot ? 'Poured' : 'Existing candles, added'} ${formatDate(batch.pourDate)}`,
     batch.status === 'poured' && formatCureProgress(getCureProgress(batch, today).remainingDays),
   );
   return (
@@ -39,8 +39,14 @@ export function ProducedBatchSummary({ batch }: { batch: ProducedBatch }) {
       </FigureCard>
       <CostOmissionsBanner omissions={findCostOmissions(batch.recipeSnapshot)} />
 
+      {batch.placeholder && (
+        <Banner
+          accent={batch.placeholder.isCostIncomplete ? 'warning' : 'primary'}
+          message={`These were sold with no pour logged, so they have the recipe’s cost${batch.placeholder.isCostIncomplete ? ', which was incomplete' : ''}. Log a pour on or before this date to replace them.`}
+        />
+      )}
       <BatchUnitCounts batch={batch} />
-      {!batch.isOpeningStock && (
+      {batch.recipeSnapshot && (
         <Section
           title="Cost breakdown"
           value={batch.wasteG ? `Includes ${formatQuantity(batch.wasteG, 'g')} waste` : undefined}

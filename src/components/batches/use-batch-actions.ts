@@ -7,6 +7,7 @@ import {
   isProduced,
   markBatchCured,
   markBatchNotCured,
+  repricePlaceholder,
   type Batch,
   type BatchStatus,
 } from '@/domain';
@@ -18,6 +19,7 @@ import { formatCount } from '@/messages/phrases';
 
 import type { MenuAction } from '../ui';
 import { useCureReminderOffer } from './use-cure-reminder-offer';
+import { usePourOffers } from './use-pour-offers';
 
 /** Returns the actions that the batch's status allows. The first is its next step. */
 export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
@@ -28,6 +30,8 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
   const { id, status } = batch;
   const hasUsedMaterials = isProduced(batch) && batch.recipeSnapshot !== undefined;
   const { findOfferedReminder, offerCureReminder } = useCureReminderOffer(id);
+
+  const { countMovableUnits, offerSaleMove } = usePourOffers(id);
 
   async function confirmSoldOut() {
     const choice = await overlays.showDialog({
@@ -99,6 +103,9 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
     { label: 'Write off', onPress: () => router.push(`/batches/${id}/write-off`) },
     { label: 'Mark sold out', onPress: confirmSoldOut },
     ...markNotCured,
+    ...(batch.unitsRemaining > 0 && countMovableUnits() > 0
+      ? [{ label: 'Move earlier sales here', onPress: offerSaleMove }]
+      : []),
     edit,
     makeAgain,
     openRecipe,
@@ -126,5 +133,18 @@ export function useBatchActions(batch: Batch): [MenuAction, ...MenuAction[]] {
     sold_out: [makeAgain, edit, ...markNotCured, openRecipe, remind],
     cancelled: [makeAgain, openRecipe],
   };
-  return actionsByStatus[status];
+  if (!isProduced(batch) || !batch.placeholder) return actionsByStatus[status];
+  return [
+    {
+      label: 'Log the pour',
+      onPress: () => router.replace(`/batches/new?recipeId=${batch.recipeId}`),
+    },
+    openRecipe,
+    {
+      label: 'Use today’s recipe cost',
+      onPress: () =>
+        runCommand(repricePlaceholder, { id }, { message: 'Cost updated', canUndo: true }),
+    },
+    ...(batch.unitsRemaining > 0 ? inStockActions.slice(0, 1) : []),
+  ];
 }

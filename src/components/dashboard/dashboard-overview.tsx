@@ -5,10 +5,11 @@ import { SPACING } from '@/constants/theme';
 import { calculateProfit, hasRecords } from '@/domain';
 import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
+import { ESTIMATE_DISCLAIMER } from '@/messages/labels';
 
 import { BackupNotice } from '../backup/backup-notice';
 import { SeriesClockNotice } from '../expenses/series-clock-notice';
-import { NO_MATERIALS } from '../inventory/inventory-list';
+import { NO_MATERIALS } from '../inventory/material-list';
 import { EstimateNotes } from '../profit/estimate-notes';
 import { PeriodControl } from '../profit/period-control';
 import { AppText, EmptyView, ItemGroup, ScrollScreen, ValueRow } from '../ui';
@@ -36,7 +37,7 @@ export const DashboardOverview = memo(function DashboardOverview() {
           maxFontSizeMultiplier={1.3}
           style={{ padding: SPACING.xs }}
         >
-          Estimates only — not financial or tax advice.
+          {ESTIMATE_DISCLAIMER}
         </AppText>
       }
     >

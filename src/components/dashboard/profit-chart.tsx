@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILIES, SPACING } from '@/constants/theme';
-import { calculateMonthlyProfit } from '@/domain';
+import { recordPress } from '@/context/last-press';
+import { calculateMonthlyProfit, findFirstProfitDate } from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { formatDate, type IsoDate, type Period } from '@/lib/calendar';
+import { joinCaption } from '@/messages/phrases';
 
-import { AppText, Card, Row, Section, TouchTarget } from '../ui';
+import { AppText, Card, IconAction, Row, Section, TouchTarget } from '../ui';
 
 const PLOT_HEIGHT = 110;
 const LABEL_HEIGHT = 20;
@@ -69,25 +72,28 @@ export function ProfitChart({ period }: { period: Period }) {
   const endDate = period.endDate < today ? period.endDate : today;
   const months = useMemo(() => calculateMonthlyProfit(tables, endDate), [tables, endDate]);
 
-  const profits = months.map(({ profit }) => profit);
+  const [selectedIndex, setSelectedIndex] = useState(MONTH_COUNT - 1);
+  const firstDate = useMemo(() => findFirstProfitDate(tables), [tables]);
+  const profits = months
+    .filter((month) => firstDate && month.period.endDate >= firstDate)
+    .map(({ profit }) => profit);
+  const selected = months[selectedIndex];
+  if (!selected || profits.length === 0) return null;
+
+  const openSales = (month: Period) => router.push({ pathname: '/sales', params: { ...month } });
+  const stepMonth = (step: number) =>
+    setSelectedIndex((selectedIndex + step + MONTH_COUNT) % MONTH_COUNT);
   const [lowest, highest] = [Math.min(...profits), Math.max(...profits)];
   const [scaleMin, scaleMax] = [Math.min(lowest, 0), Math.max(highest, 1)];
   const getY = (amount: number) => 1 + ((scaleMax - amount) / (scaleMax - scaleMin)) * PLOT_HEIGHT;
-  const description = months
-    .map((month) => `${formatDate(month.period.startDate, 'MMMM')} ${formatCurrency(month.profit)}`)
-    .join(', ');
-
   return (
     <Section title="Profit by month">
-      <TouchTarget
-        aria-label={`Profit by month, opens sales. ${description}`}
-        onPress={() => router.push('/sales')}
-      >
-        <Card aria-hidden style={{ gap: SPACING.sm, pointerEvents: 'none' }}>
-          <Row gap="xs" style={{ justifyContent: 'space-between', flexWrap: 'wrap' }}>
-            <AppText variant="caption">Best {formatCurrency(highest)}</AppText>
-            <AppText variant="caption">Lowest {formatCurrency(lowest)}</AppText>
-          </Row>
+      <Card style={{ gap: SPACING.sm, paddingBottom: SPACING.xs }}>
+        <Row gap="xs" style={{ justifyContent: 'space-between', flexWrap: 'wrap' }}>
+          <AppText variant="caption">Best {formatCurrency(highest)}</AppText>
+          <AppText variant="caption">Lowest {formatCurrency(lowest)}</AppText>
+        </Row>
+        <View aria-hidden>
           <Svg width="100%" height={PLOT_HEIGHT + LABEL_HEIGHT}>
             {months.map(({ period: month, profit }, index) => (
               <MonthBar
@@ -96,13 +102,54 @@ export function ProfitChart({ period }: { period: Period }) {
                 startDate={month.startDate}
                 zeroY={getY(0)}
                 valueY={getY(profit)}
-                isSelected={month.startDate <= period.endDate && month.endDate >= period.startDate}
+                isSelected={index === selectedIndex}
               />
             ))}
             <Line x1={0} x2="100%" y1={getY(0)} y2={getY(0)} stroke={colors.fieldBorder} />
           </Svg>
-        </Card>
-      </TouchTarget>
+          <View style={[StyleSheet.absoluteFill, { flexDirection: 'row' }]}>
+            {months.map((month, index) => (
+              <Pressable
+                key={index}
+                testID="month-bar"
+                tabIndex={-1}
+                onPressIn={() => setSelectedIndex(index)}
+                onPress={(event) => {
+                  recordPress(event);
+                  openSales(month.period);
+                }}
+                style={{ flex: 1 }}
+              />
+            ))}
+          </View>
+        </View>
+        <Row gap="xs">
+          <IconAction
+            isRepeatable
+            icon="chevron-back"
+            label="Earlier month"
+            onPress={() => stepMonth(-1)}
+          />
+          <TouchTarget
+            accessibilityHint="Opens that month’s sales"
+            onPress={() => openSales(selected.period)}
+            style={{ flex: 1 }}
+          >
+            <AppText variant="strong" color="primary" align="center" aria-live="polite">
+              {joinCaption(
+                formatDate(selected.period.startDate, 'MMM YYYY'),
+                formatCurrency(selected.profit),
+              )}
+            </AppText>
+          </TouchTarget>
+          <IconAction
+            isRepeatable
+            icon="chevron-forward"
+            label="Later month"
+            onPress={() => stepMonth(1)}
+          />
+        </Row>
+      </Card>
     </Section>
   );
 }

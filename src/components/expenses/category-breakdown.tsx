@@ -7,7 +7,8 @@ import {
 import { useFormatter } from '@/hooks/use-formatter';
 import { EXPENSE_CATEGORY_LABELS } from '@/messages/labels';
 
-import { ItemGroup, ValueRow } from '../ui';
+import { TOP_GROUP_COUNT } from '../profit/profit-breakdown';
+import { ExpandableGroup, ValueRow } from '../ui';
 
 export function CategoryBreakdown({
   expenses,
@@ -19,8 +20,10 @@ export function CategoryBreakdown({
   const { formatCurrency } = useFormatter();
   const total = calculateExpenseTotal(expenses);
   return (
-    <ItemGroup>
-      {calculateCategoryTotals(expenses).map(({ category, amount }) => (
+    <ExpandableGroup
+      items={calculateCategoryTotals(expenses)}
+      initialCount={TOP_GROUP_COUNT}
+      renderItem={({ category, amount }) => (
         <ValueRow
           key={category}
           title={EXPENSE_CATEGORY_LABELS[category]}
@@ -28,7 +31,7 @@ export function CategoryBreakdown({
           ratio={amount / total}
           onPress={() => onSelect(category)}
         />
-      ))}
-    </ItemGroup>
+      )}
+    />
   );
 }

@@ -32,6 +32,7 @@ import {
 } from '../forms';
 import { Banner, Button, Card, ItemGroup, Section } from '../ui';
 import { createExpenseSchema } from './expense-form';
+import { ExpenseOutletField } from './expense-outlet-field';
 import { ExpenseSeriesItem } from './expense-series-item';
 
 interface ExpenseEditorProps {
@@ -58,6 +59,7 @@ export function ExpenseEditor({ expense, prefill }: ExpenseEditorProps) {
       'other',
     date: source?.date ?? today,
     note: source?.note ?? '',
+    outletId: source?.outletId ?? '',
     repeat: (!series && findRow(tables, 'expenseSeries', expense?.seriesId)?.frequency) || 'none',
   });
   const parsed = values.repeat === 'none' ? undefined : schema.safeParse(values).data;
@@ -135,6 +137,7 @@ export function ExpenseEditor({ expense, prefill }: ExpenseEditorProps) {
             options={listOptions(REPEAT_LABELS)}
           />
         )}
+        <ExpenseOutletField control={control} name="outletId" />
       </Card>
       {series && (
         <Section title="Change or stop the repeat">

@@ -3,13 +3,19 @@ import * as z from 'zod/mini';
 import { EXPENSE_CATEGORY_VALUES, REPEAT_VALUES } from '@/domain';
 import { FREQUENCIES, type Frequency } from '@/lib/recurrence';
 
-import { dateInputSchema, noteInputSchema, type NumberSchemas } from '../forms';
+import {
+  dateInputSchema,
+  noteInputSchema,
+  optionalSelectionSchema,
+  type NumberSchemas,
+} from '../forms';
 
 function createDetailFields(numbers: NumberSchemas) {
   return {
     amount: numbers.positiveAmount,
     category: z.enum(EXPENSE_CATEGORY_VALUES),
     note: noteInputSchema,
+    outletId: optionalSelectionSchema,
   };
 }
 

@@ -24,6 +24,7 @@ import {
 } from '../forms';
 import { Banner, Button, Card } from '../ui';
 import { createSeriesSchema } from './expense-form';
+import { ExpenseOutletField } from './expense-outlet-field';
 import { SeriesClockNotice } from './series-clock-notice';
 
 export function ExpenseSeriesEditor({ series }: { series: ExpenseSeries }) {
@@ -36,6 +37,7 @@ export function ExpenseSeriesEditor({ series }: { series: ExpenseSeries }) {
     amount: formatAmountInput(series.amount),
     category: series.category,
     note: series.note ?? '',
+    outletId: series.outletId ?? '',
     frequency: series.frequency ?? '',
     nextDate: nextDate ?? today,
   });
@@ -107,6 +109,7 @@ export function ExpenseSeriesEditor({ series }: { series: ExpenseSeries }) {
           options={listOptions(EXPENSE_CATEGORY_LABELS)}
         />
         <TextInputField control={control} name="note" label="Note (optional)" />
+        <ExpenseOutletField control={control} name="outletId" />
       </Card>
     </EditorScreen>
   );

@@ -94,7 +94,7 @@ export function ExportScreen() {
           ))}
         </ItemGroup>
         <AppText variant="caption">
-          Materials and recipes are exported whole, whatever the dates.
+          Lists without dates, such as materials and recipes, are exported whole.
         </AppText>
       </Section>
     </ScrollScreen>

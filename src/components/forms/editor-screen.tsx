@@ -3,22 +3,19 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
-  KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/theme';
 import { ErrorViewsContext } from '@/context/error-views';
 
 import {
-  ACTION_BAR_HEIGHT,
   ActionBar,
   AppText,
   Button,
   Column,
   Screen,
   ScreenContent,
+  useStickyFooter,
   type ScreenProps,
 } from '../ui';
 
@@ -58,11 +55,10 @@ export function EditorScreen<Input extends FieldValues, Output>({
   children,
   ...screenProps
 }: EditorScreenProps<Input, Output>) {
-  const insets = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
-  const [footerHeight, setFooterHeight] = useState(ACTION_BAR_HEIGHT);
+
   const { submitCount } = useFormState({ control: form.control });
 
   useEffect(() => {
@@ -77,37 +73,32 @@ export function EditorScreen<Input extends FieldValues, Output>({
     );
   }, [submitCount, errorViews]);
 
-  const footer = (
-    <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
-    >
-      <ActionBar notice={notice ? { accent: 'primary', message: notice } : undefined}>
-        {summary && (
-          <Column accessible style={{ flexGrow: 1, flexShrink: 1 }}>
-            <AppText variant="caption">{summary.label}</AppText>
-            <AppText testID="editor-summary" variant="heading" isNumeric>
-              {summary.value ?? '–'}
-            </AppText>
-          </Column>
-        )}
-        {secondaryButton}
-        <Button
-          label={saveLabel}
-          variant={saveVariant}
-          isFlexible={!summary}
-          style={summary && { minWidth: '45%' }}
-          onPress={form.handleSubmit((values) => onSave(values))}
-        />
-      </ActionBar>
-    </KeyboardStickyView>
+  const { footer, bottomOffset } = useStickyFooter(
+    <ActionBar notice={notice ? { accent: 'primary', message: notice } : undefined}>
+      {summary && (
+        <Column accessible style={{ flexGrow: 1, flexShrink: 1 }}>
+          <AppText variant="caption">{summary.label}</AppText>
+          <AppText testID="editor-summary" variant="heading" isNumeric>
+            {summary.value ?? '–'}
+          </AppText>
+        </Column>
+      )}
+      {secondaryButton}
+      <Button
+        label={saveLabel}
+        variant={saveVariant}
+        isFlexible={!summary}
+        style={summary && { minWidth: '45%' }}
+        onPress={form.handleSubmit((values) => onSave(values))}
+      />
+    </ActionBar>,
   );
 
   return (
     <Screen {...screenProps} footer={footer}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={bottomOffset}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false}>

@@ -21,9 +21,15 @@ export function useFieldBinding<Values extends FieldValues, Value>({
   name,
   label,
   hint,
+  isLabelHidden,
 }: FieldBinding<Values, Value>) {
   const { field, fieldState } = useController({ control, name });
-  const frameProps: FieldFrameProps = { label, hint, error: fieldState.error?.message };
+  const frameProps: FieldFrameProps = {
+    label,
+    hint,
+    isLabelHidden,
+    error: fieldState.error?.message,
+  };
   return {
     value: field.value as Value,
     /** Also marks the field as touched, which tells a value that was entered from a prefilled one. */

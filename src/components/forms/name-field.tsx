@@ -1,7 +1,12 @@
 import { router } from 'expo-router';
 import { useFormState, useWatch, type FieldValues } from 'react-hook-form';
 
-import { findNameConflict, setMaterialArchived, setRecipeArchived } from '@/domain';
+import {
+  findNameConflict,
+  setMaterialArchived,
+  setOutletArchived,
+  setRecipeArchived,
+} from '@/domain';
 import { useCommand } from '@/hooks/use-command';
 import { useTables } from '@/hooks/use-tables';
 
@@ -9,7 +14,11 @@ import { Banner } from '../ui';
 import type { FieldBinding } from './field-binding';
 import { TextInputField } from './text-input-field';
 
-const ARCHIVE_COMMANDS = { materials: setMaterialArchived, recipes: setRecipeArchived };
+const ARCHIVE_COMMANDS = {
+  materials: setMaterialArchived,
+  recipes: setRecipeArchived,
+  outlets: setOutletArchived,
+};
 
 interface NameFieldProps<Values extends FieldValues> extends FieldBinding<Values, string> {
   tableName: keyof typeof ARCHIVE_COMMANDS;

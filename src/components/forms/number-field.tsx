@@ -15,32 +15,25 @@ export const NUMERIC_INPUT_PROPS: TextBoxProps = {
   autoComplete: 'off',
 };
 
+function renderAffix(text: string | undefined) {
+  return text !== undefined && <AppText color="secondary">{text}</AppText>;
+}
+
+export function useCurrencyAffix(): TextBoxProps {
+  const { currencySymbol, isSymbolTrailing } = useFormatter().options;
+  return { [isSymbolTrailing ? 'trailing' : 'leading']: renderAffix(currencySymbol) };
+}
+
 /** Holds the text as typed. The editor's schema converts it with `createNumberSchemas`. */
 export function NumberField<Values extends FieldValues>({
-  prefix,
   suffix,
   ...props
-}: NumberFieldProps<Values> & { prefix?: string; suffix?: string }) {
-  const renderAffix = (text?: string) =>
-    text !== undefined && <AppText color="secondary">{text}</AppText>;
-  return (
-    <TextInputField
-      {...NUMERIC_INPUT_PROPS}
-      leading={renderAffix(prefix)}
-      trailing={renderAffix(suffix)}
-      {...props}
-    />
-  );
+}: NumberFieldProps<Values> & { suffix?: string }) {
+  return <TextInputField {...NUMERIC_INPUT_PROPS} trailing={renderAffix(suffix)} {...props} />;
 }
 
 export function AmountField<Values extends FieldValues>(props: NumberFieldProps<Values>) {
-  const { currencySymbol, isSymbolTrailing } = useFormatter().options;
-  return (
-    <NumberField
-      {...(isSymbolTrailing ? { suffix: currencySymbol } : { prefix: currencySymbol })}
-      {...props}
-    />
-  );
+  return <NumberField {...useCurrencyAffix()} {...props} />;
 }
 
 export function CountField<Values extends FieldValues>(

@@ -119,6 +119,12 @@ export function createNumberSchemas(formatter: NumberFormatter) {
     });
   }
 
+  /** Tax rates such as 8.875% have three decimals. */
+  const createOptionalRateSchema = (range: NumericRange) =>
+    createReaderSchema<string, number | undefined>((text) =>
+      text.trim() ? readNumber(text, { range, maxDecimals: 3, affixes: ['%'] }) : ABSENT,
+    );
+
   const createOptionalQuantitySchema = (range: NumericRange) =>
     createReaderSchema<QuantityInput, number | undefined>((input) =>
       input.text.trim() ? readQuantity(input, range) : ABSENT,
@@ -165,6 +171,14 @@ export function createNumberSchemas(formatter: NumberFormatter) {
     waxPercent: createReaderSchema((text: string) => readPercent(text, RANGES.waxPercent)),
     fragranceLoad: createReaderSchema((text: string) =>
       readPercent(text.trim() || '0', RANGES.fragranceLoad),
+    ),
+    optionalRate: createOptionalRateSchema(RANGES.percent),
+    optionalPricePercent: createOptionalRateSchema(RANGES.pricePercent),
+    countOrZero: createReaderSchema((text: string) =>
+      readNumber(text.trim() || '0', { range: { ...RANGES.candleCount, min: 0 }, maxDecimals: 0 }),
+    ),
+    coverDays: createReaderSchema((text: string) =>
+      readNumber(text, { range: RANGES.coverDays, maxDecimals: 0 }),
     ),
     percentOrZero: createReaderSchema((text: string) =>
       readPercent(text.trim() || '0', RANGES.percent),

@@ -78,6 +78,7 @@ export function PickerField<Values extends FieldValues>({
           <InputBox hasError={frameProps.error !== undefined}>
             <AppText
               color={selectedLabel ? 'text' : 'secondary'}
+              numberOfLines={binding.isLabelHidden ? 1 : undefined}
               style={[INPUT_FONT, { flex: 1, paddingVertical: SPACING.sm }]}
             >
               {text}

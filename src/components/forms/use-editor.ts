@@ -33,6 +33,8 @@ interface CloseOptions<Input extends FieldValues> extends CommandOptions {
       ErrorField<Input> | ((parameters: DomainErrorParameters) => ErrorField<Input>);
   };
   navigate?(): void;
+  /** Keeps the editor open for another record, with these values. */
+  nextValues?: Input;
 }
 
 /** Binds a form to its schema, asks before discarding changes, and closes after one command. */
@@ -97,11 +99,11 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
   function submitCommand<CommandInput>(
     command: Command<CommandInput>,
     input: NoInfer<CommandInput>,
-    { errorFields, navigate = navigateBack, ...options }: CloseOptions<Input> = {},
+    { errorFields, nextValues, navigate = navigateBack, ...options }: CloseOptions<Input> = {},
   ): TableChange | undefined {
     if (isClosed.current) return undefined;
     return runCommand(command, input, {
-      closesScreen: true,
+      closesScreen: !nextValues,
       onError(error) {
         const selector = errorFields?.[error.code];
         const field = typeof selector === 'function' ? selector(error.parameters) : selector;
@@ -109,8 +111,9 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
         return Boolean(field);
       },
       onSuccess() {
-        isClosed.current = true;
         Keyboard.dismiss();
+        if (nextValues) return form.reset(nextValues);
+        isClosed.current = true;
         navigate();
       },
       ...options,

@@ -4,23 +4,24 @@ import {
   calculateMarginPercent,
   calculateProfit,
   calculateProfitByChannel,
+  calculateProfitByOutlet,
   calculateProfitByRecipe,
   calculateStockValue,
-  getRow,
-  type SalesProfit,
+  findRow,
 } from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePeriodSelection, type PeriodChoice } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 import { filterByPeriod, type Period } from '@/lib/calendar';
-import { CHANNEL_LABELS } from '@/messages/labels';
+import { CHANNEL_LABELS, NO_OUTLET_LABEL, OTHER_AMOUNTS_LABEL } from '@/messages/labels';
 import { formatMargin, formatPeriod, joinCaption } from '@/messages/phrases';
 
 import { CategoryBreakdown } from '../expenses/category-breakdown';
-import { FigureCard, ItemGroup, ListItem, ScrollScreen, Section, ValueRow } from '../ui';
+import { FigureCard, ItemGroup, ScrollScreen, Section, TextButton, ValueRow } from '../ui';
 import { EstimateNotes } from './estimate-notes';
 import { PeriodControl } from './period-control';
+import { ProfitBreakdown } from './profit-breakdown';
 import { listProfitParts } from './profit-parts';
 
 export function ProfitReport(props: { initialChoice?: PeriodChoice; initialPeriod?: Period }) {
@@ -29,29 +30,14 @@ export function ProfitReport(props: { initialChoice?: PeriodChoice; initialPerio
   const selection = usePeriodSelection({ ...props, isCustomAllowed: tables.entitlement.isPro });
   const { period } = selection;
   const estimate = calculateProfit(tables, period);
-  const recipeTotals = calculateProfitByRecipe(tables, period);
+
   const stockValue = calculateStockValue(tables, useToday());
 
-  const renderBreakdownItem = (
-    title: string,
-    totals: SalesProfit & { key: string; unitCount: number },
-    filterName: 'recipeId' | 'channel',
-  ) => (
-    <ListItem
-      key={totals.key}
-      title={title}
-      caption={`${totals.unitCount} sold for ${formatCurrency(totals.revenue)}`}
-      value={formatCurrency(totals.profit)}
-      valueColor={totals.profit < 0 ? 'danger' : 'text'}
-      valueCaption={formatMargin(calculateMarginPercent(totals))}
-      onPress={() =>
-        router.push({ pathname: '/sales', params: { ...period, [filterName]: totals.key } })
-      }
-    />
-  );
-
   return (
-    <ScrollScreen title="Profit report">
+    <ScrollScreen
+      title="Profit report"
+      headerActions={<TextButton label="Years" onPress={() => router.push('/report/year')} />}
+    >
       <PeriodControl selection={selection} />
       <FigureCard
         label="Estimated profit"
@@ -65,24 +51,27 @@ export function ProfitReport(props: { initialChoice?: PeriodChoice; initialPerio
         ))}
       </ItemGroup>
       <EstimateNotes estimate={estimate} period={period} />
-      {recipeTotals.length > 0 && (
-        <>
-          <Section title="By recipe" value="Profit before expenses">
-            <ItemGroup>
-              {recipeTotals.map((totals) =>
-                renderBreakdownItem(getRow(tables, 'recipes', totals.key).name, totals, 'recipeId'),
-              )}
-            </ItemGroup>
-          </Section>
-          <Section title="By channel" value="Profit before expenses">
-            <ItemGroup>
-              {calculateProfitByChannel(tables, period).map((totals) =>
-                renderBreakdownItem(CHANNEL_LABELS[totals.key], totals, 'channel'),
-              )}
-            </ItemGroup>
-          </Section>
-        </>
-      )}
+      <ProfitBreakdown
+        title="By recipe"
+        note="Profit before expenses"
+        groups={calculateProfitByRecipe(tables, period)}
+        getLabel={({ key }) => findRow(tables, 'recipes', key)?.name ?? OTHER_AMOUNTS_LABEL}
+        getFilter={({ key }) => ({ ...period, recipeId: key })}
+      />
+      <ProfitBreakdown
+        title="By market or shop"
+        note="After its expenses"
+        groups={tables.outlets.length > 0 ? calculateProfitByOutlet(tables, period) : []}
+        getLabel={({ key }) => findRow(tables, 'outlets', key)?.name ?? NO_OUTLET_LABEL}
+        getFilter={({ key }) => ({ ...period, outletId: key })}
+      />
+      <ProfitBreakdown
+        title="By channel"
+        note="Profit before expenses"
+        groups={calculateProfitByChannel(tables, period)}
+        getLabel={({ key }) => CHANNEL_LABELS[key]}
+        getFilter={({ key }) => ({ ...period, channel: key })}
+      />
       {estimate.expenses > 0 && (
         <Section title="Expenses by category">
           <CategoryBreakdown

@@ -7,17 +7,19 @@ import {
   calculatePriceMargin,
   calculateSuggestedPrice,
   DEFAULT_PRICING,
+  getOutletFeeRates,
   saveSettings,
 } from '@/domain';
 import { useCommand } from '@/hooks/use-command';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
-import type { MinorUnits } from '@/lib/decimal';
+import { roundQuantity, type MinorUnits } from '@/lib/decimal';
+import { sortByName } from '@/lib/text-search';
 import { INCOMPLETE_COST_LABEL } from '@/messages/labels';
 import { formatMargin } from '@/messages/phrases';
 
 import { AmountField, NumberField, useNumberSchemas } from '../forms';
-import { Banner, Button, FieldRow, ItemGroup, ValueRow } from '../ui';
+import { Banner, Button, FieldRow, ItemGroup, TextButton, useMenu, ValueRow } from '../ui';
 
 interface PriceHelperProps {
   /** Absent while the recipe's fields are invalid. */
@@ -29,7 +31,9 @@ interface PriceHelperProps {
 
 /** Has its own form, because its inputs are a setting and must not block saving the recipe. */
 export function PriceHelper({ unitCost, ownPrice, isCostIncomplete, onAccept }: PriceHelperProps) {
-  const { pricing = DEFAULT_PRICING } = useTables().settings;
+  const { settings, outlets } = useTables();
+  const { pricing = DEFAULT_PRICING } = settings;
+  const showMenu = useMenu();
   const runCommand = useCommand();
   const { formatCurrency, formatAmountInput, formatNumberInput } = useFormatter();
   const { amountOrZero, percentOrZero } = useNumberSchemas();
@@ -43,7 +47,7 @@ export function PriceHelper({ unitCost, ownPrice, isCostIncomplete, onAccept }: 
       }),
     [amountOrZero, percentOrZero],
   );
-  const { control } = useForm({
+  const { control, setValue } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
     defaultValues: {
@@ -56,6 +60,15 @@ export function PriceHelper({ unitCost, ownPrice, isCostIncomplete, onAccept }: 
   const input = schema.safeParse(useWatch({ control })).data;
   const costs = input && unitCost !== undefined ? { ...input, unitCost } : undefined;
   const price = costs && calculateSuggestedPrice(costs);
+  const outletActions = sortByName(outlets).flatMap((outlet) => {
+    const { feePercent, fixedFee } = getOutletFeeRates(outlet, 'card', 1);
+    if (outlet.archived || feePercent + fixedFee === 0) return [];
+    const onPress = () => {
+      setValue('feePercent', formatNumberInput(roundQuantity(feePercent)));
+      setValue('fixedFee', formatAmountInput(fixedFee));
+    };
+    return { label: outlet.name, onPress };
+  });
   const storeInput = useEffectEvent(() => {
     if (input && JSON.stringify(input) !== JSON.stringify(pricing))
       runCommand(saveSettings, { pricing: input }, { isSilent: true });
@@ -71,6 +84,12 @@ export function PriceHelper({ unitCost, ownPrice, isCostIncomplete, onAccept }: 
         <NumberField control={control} name="feePercent" label="Selling fee" suffix="%" />
         <AmountField control={control} name="fixedFee" label="Fixed fee" />
       </FieldRow>
+      {outletActions.length > 0 && (
+        <TextButton
+          label="Take the fees of a market or shop"
+          onPress={() => showMenu('Fees of', outletActions)}
+        />
+      )}
       {costs && price === undefined && (
         <Banner message="Margin and selling fee must add up to less than 100%." />
       )}

@@ -1,75 +1,129 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
-  calculateSalesProfit,
   findRow,
   getBatchName,
-  selectSales,
+  getRow,
+  selectPostings,
+  sumPostings,
+  type RecordTables,
   type SaleFilter,
+  type SaleLine,
+  type SalePosting,
 } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
+import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
+import { sumBy } from '@/lib/collections';
+import { filterByQuery } from '@/lib/text-search';
 import { CHANNEL_LABELS } from '@/messages/labels';
-import { formatCount, formatPeriod, joinCaption } from '@/messages/phrases';
+import { describeVenue, formatCount, joinCaption } from '@/messages/phrases';
 
-import { Banner, createDatedSections, FigureCard, ListScreen } from '../ui';
-import { SaleListItem } from './sale-list-item';
+import { OutletFilter } from '../outlets/outlet-filter';
+import { PeriodControl } from '../profit/period-control';
+import { Banner, createDatedSections, FigureCard, ListScreen, NO_MATCHES, SearchBox } from '../ui';
+import { getPostingKey, PostingItem } from './posting-item';
 
 const ADD_ACTION = { label: 'New sale', onPress: () => router.push('/sales/new') };
+const PERIOD_CHOICES = ['all_time', 'this_month', 'this_year', 'custom'] as const;
 
-export function SaleList({ period, channel, recipeId, batchId }: SaleFilter) {
+function getSearchText(tables: RecordTables, { sale }: SalePosting): string {
+  const getProductName = ({ batchId }: SaleLine) =>
+    getRow(tables, 'recipes', getRow(tables, 'batches', batchId).recipeId).name;
+  return `${sale.lines.map(getProductName).join(' ')} ${describeVenue(tables, sale)} ${sale.note ?? ''}`;
+}
+
+export function SaleList({
+  period: initialPeriod,
+  outletId: initialOutletId,
+  channel,
+  recipeId,
+  batchId,
+}: SaleFilter) {
   const tables = useTables();
   const { formatCurrency } = useFormatter();
-  const sales = useMemo(
-    () => selectSales(tables, { period, channel, recipeId, batchId }),
-    [tables, period, channel, recipeId, batchId],
+  const [query, setQuery] = useState('');
+  const [outletId, setOutletId] = useState(initialOutletId);
+  const selection = usePeriodSelection({
+    initialChoice: initialPeriod ? 'custom' : 'all_time',
+    initialPeriod,
+    isCustomAllowed: true,
+  });
+  const { period } = selection;
+  const filtered = useMemo(
+    () => selectPostings(tables, { period, outletId, channel, recipeId, batchId }),
+    [tables, period, outletId, channel, recipeId, batchId],
   );
-  const sections = useMemo(() => createDatedSections(sales, 'day'), [sales]);
-  const totals = useMemo(() => calculateSalesProfit(tables, sales), [tables, sales]);
+  const postings = useMemo(
+    () => filterByQuery(filtered, query, (posting) => getSearchText(tables, posting)),
+    [tables, filtered, query],
+  );
+  const sections = useMemo(() => createDatedSections(postings, 'day'), [postings]);
+  const totals = useMemo(() => sumPostings(tables, postings), [tables, postings]);
   const batch = findRow(tables, 'batches', batchId);
   const filterText = joinCaption(
-    period && formatPeriod(period),
     channel && CHANNEL_LABELS[channel],
     findRow(tables, 'recipes', recipeId)?.name,
     batch && getBatchName(tables, batch),
   );
+  const saleCount = sumBy(postings, ({ refund }) => Number(!refund));
 
   return (
     <ListScreen
       title="Sales"
       header={
-        <>
-          {filterText !== '' && (
-            <Banner
-              accent="primary"
-              message={filterText}
-              action={{ label: 'Show all sales', onPress: () => router.replace('/sales') }}
-            />
-          )}
-          {sales.length > 0 && (
-            <FigureCard
-              label={`Revenue from ${formatCount(sales.length, 'sale')}`}
-              value={formatCurrency(totals.revenue)}
-              caption={`Less ${formatCurrency(totals.fees)} fees and ${formatCurrency(totals.costOfGoodsSold)} cost leaves ${formatCurrency(totals.profit)} before expenses.`}
-            />
-          )}
-        </>
+        tables.sales.length > 0 && (
+          <>
+            <SearchBox label="Search sales" query={query} onChange={setQuery} />
+            <PeriodControl choices={PERIOD_CHOICES} selection={selection} />
+            <OutletFilter outlets={tables.outlets} outletId={outletId} onChange={setOutletId} />
+            {filterText !== '' && (
+              <Banner
+                accent="primary"
+                message={filterText}
+                action={{ label: 'Show all sales', onPress: () => router.replace('/sales') }}
+              />
+            )}
+            {postings.length > 0 && (
+              <FigureCard
+                label={`Revenue from ${formatCount(saleCount, 'sale')}`}
+                value={formatCurrency(totals.revenue)}
+                caption={`Less ${formatCurrency(totals.fees)} fees and ${formatCurrency(totals.costOfGoodsSold)} cost leaves ${formatCurrency(totals.profit)} before expenses.`}
+              />
+            )}
+          </>
+        )
       }
       sections={sections}
-      getSectionTitle={({ key, items }) => ({
-        title: formatDate(key, 'ddd D MMM YYYY'),
-        value: formatCurrency(calculateSalesProfit(tables, items).revenue),
-      })}
-      getItemKey={(sale) => sale.id}
-      renderItem={(sale) => <SaleListItem sale={sale} />}
-      emptyView={{
-        icon: 'cash',
-        title: filterText ? 'No sales here' : 'No sales yet',
-        message: 'Record a sale to see what your candles earn.',
-        action: ADD_ACTION,
+      getSectionTitle={({ key: date, items }) => {
+        const [firstOutletId, ...others] = new Set(items.map(({ sale }) => sale.outletId));
+        return {
+          title: formatDate(date, 'ddd D MMM YYYY'),
+          value: formatCurrency(sumBy(items, ({ revenue }) => revenue)),
+          action: {
+            label: 'See day',
+            onPress: () =>
+              router.push({
+                pathname: '/sales/day',
+                params: { date, outletId: others.length === 0 ? firstOutletId : undefined },
+              }),
+          },
+        };
       }}
+      getItemKey={getPostingKey}
+      renderItem={(posting) => <PostingItem posting={posting} />}
+      emptyView={
+        tables.sales.length > 0
+          ? NO_MATCHES
+          : {
+              icon: 'cash',
+              title: 'No sales yet',
+              message: 'Record a sale to see what your candles earn.',
+              action: ADD_ACTION,
+            }
+      }
       addAction={ADD_ACTION}
     />
   );

@@ -23,10 +23,24 @@ const MENU_GROUPS = {
     },
     {
       title: 'Profit report',
-      caption: 'By recipe and channel',
+      caption: 'By recipe, market and channel',
       icon: 'pie-chart',
       accent: 'primary',
       href: '/report',
+    },
+    {
+      title: 'Year summary',
+      caption: 'Profit and closing stock',
+      icon: 'calendar',
+      accent: 'secondary',
+      href: '/report/year',
+    },
+    {
+      title: 'Markets and shops',
+      caption: 'Their prices, fees and tax',
+      icon: 'storefront',
+      accent: 'success',
+      href: '/outlets',
     },
     {
       title: 'Reminders',

@@ -28,9 +28,14 @@ export function DialogHost() {
           )}
         </ScrollView>
       )}
-      {actions.map(({ label, value, variant }) => (
-        <Button key={value} label={label} variant={variant} onPress={() => close(value)} />
-      ))}
+      <ScrollView
+        style={{ flexGrow: 0, flexShrink: Number(message === undefined) }}
+        contentContainerStyle={{ gap: SPACING.sm }}
+      >
+        {actions.map(({ label, value, variant }) => (
+          <Button key={value} label={label} variant={variant} onPress={() => close(value)} />
+        ))}
+      </ScrollView>
       {dismissLabel !== null && <Button label={dismissLabel} variant="neutral" onPress={close} />}
     </BottomSheet>
   );

@@ -26,7 +26,7 @@ export function Banner({ message, accent = 'warning', action }: BannerProps) {
     >
       <Icon name={isAlert ? 'alert-circle' : 'information-circle'} color={accent} />
       <Column isFlexible>
-        <AppText color={accent} aria-live="polite">
+        <AppText color={accent} role={accent === 'danger' ? 'alert' : undefined} aria-live="polite">
           {message}
         </AppText>
         {action && (

@@ -12,15 +12,25 @@ export interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  /** For a control whose value says what it is. The label is still its accessible name. */
+  isLabelHidden?: boolean;
 }
 
 /** Places a label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, children }: PropsWithChildren<FieldFrameProps>) {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  isLabelHidden,
+  children,
+}: PropsWithChildren<FieldFrameProps>) {
   return (
     <Column gap="xs">
-      <AppText aria-hidden variant="label" color="secondary">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="label" color="secondary">
+          {label}
+        </AppText>
+      )}
       {children}
       {error ? <FieldError message={error} /> : null}
       {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}

@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { CONTENT_FRAME, RADII, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 
@@ -16,7 +16,7 @@ export interface ListSection<Item> {
   items: readonly Item[];
 }
 
-interface ListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
+export interface ListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
   sections: readonly ListSection<Item>[];
   getItemKey(item: Item): string;
   renderItem(item: Item): ReactElement;
@@ -26,6 +26,8 @@ interface ListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
   emptyView: EmptyViewProps;
   /** Shown as a floating button, unless the empty view is showing its own action. */
   addAction?: LabeledAction;
+  scrollComponent?: ComponentType<ScrollViewProps>;
+  scrollKey?: string;
 }
 
 /** `itemIndex` is -1 for a section's title. */
@@ -46,6 +48,8 @@ export function ListScreen<Item>({
   header,
   emptyView,
   addAction,
+  scrollComponent,
+  scrollKey,
   ...screenProps
 }: ListScreenProps<Item>) {
   const entries = useMemo(() => flattenSections(sections), [sections]);
@@ -55,6 +59,8 @@ export function ListScreen<Item>({
     <Screen {...screenProps}>
       <RecyclingList
         data={entries}
+        scrollKey={scrollKey}
+        renderScrollComponent={scrollComponent}
         keyExtractor={({ section, itemIndex }) => {
           const item = section.items[itemIndex];
           return item ? getItemKey(item) : `section:${section.key}`;

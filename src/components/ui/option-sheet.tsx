@@ -58,6 +58,7 @@ export function OptionSheet<Value extends string>({
           ListEmptyComponent={
             <AppText color="secondary" align="center" style={{ marginTop: rowHeight / 2 }}>
               {query ? 'Nothing matches.' : 'Nothing to choose from yet.'}
+              {query && createAction ? ` Add “${query.trim()}” below.` : ''}
             </AppText>
           }
           renderItem={({ item, index }) => (

@@ -1,5 +1,13 @@
-import { FlashList, useFlashListContext, type FlashListProps } from '@shopify/flash-list';
+import {
+  FlashList,
+  useFlashListContext,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
+
+import { useChangeEffect } from '@/hooks/use-change-effect';
 
 /** FlashList throws on a layout event that arrives after the data shrank below the cell's `index`. */
 function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) {
@@ -14,10 +22,18 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) 
   );
 }
 
+interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'CellRendererComponent'> {
+  /** The list scrolls to its top when this changes. */
+  scrollKey?: string;
+}
+
 /** The app's only use of FlashList. */
-export function RecyclingList<Item>(props: Omit<FlashListProps<Item>, 'CellRendererComponent'>) {
+export function RecyclingList<Item>({ scrollKey, ...props }: RecyclingListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useChangeEffect(scrollKey, () => listRef.current?.scrollToTop({ animated: false }));
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       // The default would keep a new first row scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}

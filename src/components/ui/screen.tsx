@@ -16,6 +16,8 @@ export interface ScreenProps extends PropsWithChildren {
   /** A `tab` screen has no back button and sits above the tab bar; `standalone` is outside navigation. */
   placement?: 'stack' | 'tab' | 'standalone';
   headerActions?: ReactNode;
+  /** Stays in view between the title and the content. */
+  toolbar?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Screen({
   subtitle,
   placement = 'stack',
   headerActions,
+  toolbar,
   footer,
   children,
 }: ScreenProps) {
@@ -58,6 +61,7 @@ export function Screen({
         </Column>
         {headerActions}
       </Row>
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <Column isFlexible>{children}</Column>
       {footer}
     </Column>
@@ -85,6 +89,12 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
+  },
+  toolbar: {
+    ...CONTENT_FRAME,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
   },
   stackHeader: { paddingLeft: SPACING.xs },
   content: {

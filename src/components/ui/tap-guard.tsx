@@ -15,11 +15,18 @@ export function TapGuard() {
   const { position } = useStore(lastPressStore);
   useEffect(() => {
     if (!position) return undefined;
-    const timer = setTimeout(
-      () => lastPressStore.setState({ position: undefined }),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // The interval starts at the next frame, so that a slow render does not use it up.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(
+        () => lastPressStore.setState({ position: undefined }),
+        DOUBLE_TAP_INTERVAL_MS,
+      );
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [position]);
   if (!position) return null;
   return (

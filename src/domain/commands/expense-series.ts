@@ -25,7 +25,7 @@ import {
   updateRows,
   upsertRow,
 } from '../schemas/rows';
-import type { Tables } from '../schemas/tables';
+import type { RecordTables, Tables } from '../schemas/tables';
 import type { Command, CommandContext } from './command';
 
 interface SeriesInput extends ExpenseDetails {
@@ -34,12 +34,16 @@ interface SeriesInput extends ExpenseDetails {
   nextDate: IsoDate;
 }
 
-export function normalizeExpenseDetails({
-  category,
-  amount,
-  note,
-}: ExpenseDetails): ExpenseDetails {
-  return { category, amount, note: trimOptionalText(note) };
+export function normalizeExpenseDetails(
+  tables: RecordTables,
+  { category, amount, note, outletId }: ExpenseDetails,
+): ExpenseDetails {
+  return {
+    category,
+    amount,
+    note: trimOptionalText(note),
+    outletId: outletId && getRow(tables, 'outlets', outletId).id,
+  };
 }
 
 /** Saves `series` and adds each of its occurrences that is due up to today, exactly once. */
@@ -103,7 +107,7 @@ export const saveExpenseSeries: Command<SeriesInput> = (tables, input, context) 
   const { seriesId, frequency } = input;
   const nextDate = parseRow(dateSchema, input.nextDate);
   const stored = getRow(tables, 'expenseSeries', seriesId);
-  const series = { ...stored, ...normalizeExpenseDetails(input), frequency };
+  const series = { ...stored, ...normalizeExpenseDetails(tables, input), frequency };
   if (frequency === stored.frequency && nextDate === getSeriesStatus(stored).nextDate)
     return advanceSeries(tables, series, context);
 

@@ -15,7 +15,7 @@ type ExpenseInput = Omit<Expense, 'seriesId'> & {
 
 /** With a repeat, also starts a series. One that starts after today books nothing until then. */
 export const saveExpense: Command<ExpenseInput> = (tables, input, context) => {
-  const details = normalizeExpenseDetails(input);
+  const details = normalizeExpenseDetails(tables, input);
   const stored = findRow(tables, 'expenses', input.id);
   const expense = parseRow(expenseSchema, {
     ...stored,

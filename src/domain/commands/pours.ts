@@ -5,7 +5,7 @@ import type { Grams } from '@/lib/units';
 
 import { listBatchUses } from '../ledger/batch-cost';
 import { getCureDate } from '../ledger/cure-reminders';
-import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
+import { getProducedBatch } from '../queries/batches';
 import { lacksFragrance } from '../queries/costing';
 import { listDensities, type MaterialNeed } from '../queries/needs';
 import {
@@ -24,15 +24,14 @@ import {
 import { DomainError } from '../schemas/errors';
 import type { BatchMovement } from '../schemas/movement';
 import { listFormulaMaterialIds } from '../schemas/recipe';
-import { findRow, getRow, upsertRow } from '../schemas/rows';
+import { getRow, upsertRow } from '../schemas/rows';
 import type { RecordTables, Tables } from '../schemas/tables';
 import { assertInRange, assertLineCount, assertWholeVessels } from './assertions';
 import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
 import { defineCommand, type Command, type CommandContext } from './command';
 import { replaceMovements } from './movement-rows';
+import { planBatch, type PlanInput } from './plans';
 import { assertValidSubstitutions } from './recipes';
-
-type PlanInput = Pick<Batch, 'id' | 'recipeId' | 'plannedCount' | 'pourDate' | 'cureDays'>;
 
 export interface PourInput {
   id: string;
@@ -135,23 +134,6 @@ function recordPour(
   });
   return replaceMovements(next, storedUses, uses);
 }
-
-export const planBatch: Command<PlanInput> = (tables, input) => {
-  const existing = findRow(tables, 'batches', input.id);
-  if (existing) assertBatchStatus(existing, ['planned']);
-  const { recipeId } = input;
-  if (getRow(tables, 'recipes', recipeId).archived && recipeId !== existing?.recipeId)
-    throw new DomainError('recipe_archived', 'An archived recipe cannot be planned', { recipeId });
-  return upsertRow(tables, 'batches', {
-    ...existing,
-    ...input,
-
-    batchNumber: existing?.batchNumber ?? getNextBatchNumber(tables),
-    status: 'planned',
-    unitsRemaining: 0,
-    writeOffs: [],
-  });
-};
 
 /** Deducts stock, which may go negative. */
 export const pourBatch = defineCommand<PourInput>((tables, input, context) => {

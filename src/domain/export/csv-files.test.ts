@@ -181,3 +181,12 @@ test('the use and reversal of a cancelled batch sum to zero', () => {
       .map(({ total_cost }) => total_cost),
   ).toEqual(['45.00', '-45.00']);
 });
+
+test('three of one batch for 50.00 take two rows', () => {
+  const ledger = createPouredLedger();
+  ledger.addSale('sale', [['batch', 3, 2000]], { discount: 1000, fees: 150, postage: 500 });
+  expect(exportRecords(ledger.tables, 'sales')).toMatchObject([
+    { qty: '2', unit_price: '16.67', fees: '1.00' },
+    { qty: '1', unit_price: '16.66', fees: '0.50' },
+  ]);
+});

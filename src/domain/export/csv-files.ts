@@ -12,22 +12,46 @@ import { getNextOccurrence } from '@/lib/recurrence';
 import { sortInLedgerOrder } from '../ledger/stock-history';
 import { listWriteOffs } from '../queries/batches';
 import { getReminderSeries } from '../queries/reminders';
-import { allocateSaleFees } from '../reports/breakdown';
+import { selectPostings } from '../reports/postings';
+import { listRecordYears } from '../reports/year-summary';
 import type { Batch } from '../schemas/batch';
 import type { Reminder } from '../schemas/reminder';
 import type { RecordTables } from '../schemas/tables';
-import * as records from './csv-records';
+import {
+  createExpenseRecord,
+  createOutletRecord,
+  createSaleLineRecords,
+  createSaleTotalRecord,
+  createSeriesRecord,
+  createYearRecords,
+} from './money-records';
+import {
+  createBatchRecord,
+  createBurnRecords,
+  createComponentRecords,
+  createMaterialRecord,
+  createMovementRecords,
+  createOrderRecords,
+  createRecipeRecord,
+  createReminderRecord,
+  createWriteOffRecord,
+} from './stock-records';
 
 export const EXPORT_NAMES = [
   'sales',
+  'sale_totals',
   'expenses',
+  'year_summary',
   'batches',
   'write_offs',
   'burn_tests',
   'materials',
   'movements',
+  'supplier_orders',
   'recipes',
   'recipe_components',
+  'outlets',
+  'expense_series',
   'reminders',
 ] as const;
 export type ExportName = (typeof EXPORT_NAMES)[number];
@@ -51,7 +75,7 @@ function isReminderInPeriod(reminder: Reminder, period: Period): boolean {
 /** Includes the batches that the period's sales and write-offs name, whose cost is nowhere else. */
 function selectBatches(tables: RecordTables, period: Period): Batch[] {
   const soldIds = new Set(
-    filterByPeriod(tables.sales, period).flatMap((sale) => sale.lines.map((line) => line.batchId)),
+    selectPostings(tables, { period }).flatMap(({ lines }) => lines.map((line) => line.batchId)),
   );
   return tables.batches.filter(
     ({ id, pourDate, writeOffs }) =>
@@ -70,33 +94,43 @@ function listCsvRecords(
     sortInLedgerOrder(filterByPeriod(rows, period));
   switch (exportName) {
     case 'sales':
-      return selectDated(tables.sales)
-        .flatMap(allocateSaleFees)
-        .map((row) => records.createSaleLineRecord(tables, row));
-    case 'expenses':
-      return selectDated(tables.expenses).map((row) => records.createExpenseRecord(tables, row));
-    case 'batches':
-      return selectBatches(tables, period).map((row) => records.createBatchRecord(tables, row));
-    case 'write_offs':
-      return selectDated(listWriteOffs(tables)).map((row) =>
-        records.createWriteOffRecord(tables, row),
+      return sortInLedgerOrder(selectPostings(tables, { period })).flatMap((row) =>
+        row.refund ? [] : createSaleLineRecords(tables, row),
       );
+    case 'sale_totals':
+      return sortInLedgerOrder(selectPostings(tables, { period })).map((row) =>
+        createSaleTotalRecord(tables, row),
+      );
+    case 'year_summary':
+      return listRecordYears(tables, period).flatMap((year) => createYearRecords(tables, year));
+    case 'outlets':
+      return tables.outlets.map(createOutletRecord);
+    case 'expense_series':
+      return tables.expenseSeries.map((row) => createSeriesRecord(tables, row));
+    case 'supplier_orders':
+      return createOrderRecords(tables, selectDated(tables.supplierOrders));
+    case 'expenses':
+      return selectDated(tables.expenses).map((row) => createExpenseRecord(tables, row));
+    case 'batches':
+      return selectBatches(tables, period).map((row) => createBatchRecord(tables, row));
+    case 'write_offs':
+      return selectDated(listWriteOffs(tables)).map((row) => createWriteOffRecord(tables, row));
     case 'burn_tests':
       return tables.burnTests
         .filter((burnTest) => filterByPeriod([burnTest, ...burnTest.burns], period).length > 0)
-        .flatMap((row) => records.createBurnRecords(tables, row));
+        .flatMap((row) => createBurnRecords(tables, row));
     case 'materials':
-      return tables.materials.map(records.createMaterialRecord);
+      return tables.materials.map(createMaterialRecord);
     case 'movements':
-      return records.createMovementRecords(tables, selectDated(tables.movements));
+      return createMovementRecords(tables, selectDated(tables.movements));
     case 'recipes':
-      return tables.recipes.map((row) => records.createRecipeRecord(tables, row));
+      return tables.recipes.map((row) => createRecipeRecord(tables, row));
     case 'recipe_components':
-      return tables.recipes.flatMap((row) => records.createComponentRecords(tables, row));
+      return tables.recipes.flatMap((row) => createComponentRecords(tables, row));
     case 'reminders':
       return tables.reminders
         .filter((reminder) => isReminderInPeriod(reminder, period))
-        .map((row) => records.createReminderRecord(tables, row));
+        .map((row) => createReminderRecord(tables, row));
   }
 }
 

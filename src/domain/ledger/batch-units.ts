@@ -2,7 +2,7 @@ import { selectChangedItems, sliceChangedRange, sumBy } from '@/lib/collections'
 
 import { isProduced, type Batch } from '../schemas/batch';
 import { indexById, mapRows } from '../schemas/rows';
-import type { Sale } from '../schemas/sale';
+import { countReturnedUnits, type Sale } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
 
 export function countWrittenOffUnits(batch: Batch): number {
@@ -16,13 +16,17 @@ export function countSoldUnits(batch: Batch): number {
     : 0;
 }
 
-/** Returns the change in units sold per batch id. */
-function countSoldChanges(previous: readonly Sale[], next: readonly Sale[]): Map<string, number> {
+/** Returns the change in units sold and not returned, per batch id. */
+export function countSoldChanges(
+  previous: readonly Sale[],
+  next: readonly Sale[],
+): Map<string, number> {
   const changes = new Map<string, number>();
   const addUnits = (batchId: string, count: number) =>
     changes.set(batchId, (changes.get(batchId) ?? 0) + count);
   const addSale = (sale: Sale, sign: 1 | -1) => {
-    for (const line of sale.lines) addUnits(line.batchId, sign * line.qty);
+    for (const line of sale.lines)
+      addUnits(line.batchId, sign * (line.qty - countReturnedUnits(sale, line.id)));
   };
   const { removed, added } = sliceChangedRange(previous, next);
   removed.forEach((sale) => addSale(sale, -1));

@@ -7,6 +7,7 @@ import {
   type RecordTables,
   type RowTypes,
 } from '../schemas/tables';
+import { findSaleError } from './sale-consistency';
 
 export interface IntegrityViolation {
   code: 'duplicate_id' | 'missing_reference' | 'inconsistent_totals';
@@ -44,12 +45,14 @@ function createReferencePredicates(tables: RecordTables): RowPredicates {
     sales: (sale) =>
       isOutlet(sale.outletId) && sale.lines.every((line) => isProducedBatch(line.batchId)),
     burnTests: (burnTest) => isProducedBatch(burnTest.batchId),
-    expenses: (expense) => isSeries(expense.seriesId),
+    expenses: (expense) => isSeries(expense.seriesId) && isOutlet(expense.outletId),
+    expenseSeries: (series) => isOutlet(series.outletId),
     reminders: ({ batchId, materialId }) => isBatch(batchId) && isMaterial(materialId),
   };
 }
 
 const TOTAL_PREDICATES: RowPredicates = {
+  sales: (sale) => !findSaleError(sale),
   movements: (movement) =>
     movement.type !== 'purchase' || movement.shippingShare <= movement.totalCost,
   batches: (batch) =>

@@ -6,6 +6,7 @@ import { isProduced, type Batch, type ProducedBatch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import { getRow } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
+import { findCostOmissions } from './costing';
 
 export function getNextBatchNumber(tables: RecordTables): number {
   return tables.batches.reduce((highest, batch) => Math.max(highest, batch.batchNumber), 0) + 1;
@@ -56,4 +57,15 @@ export function listWriteOffs(tables: RecordTables) {
       cost: calculateUnitsCost(batch, writeOff.quantity),
     })),
   );
+}
+
+export function hasIncompleteCost(batch: ProducedBatch): boolean {
+  return (
+    batch.placeholder?.isCostIncomplete ?? findCostOmissions(batch.recipeSnapshot) !== undefined
+  );
+}
+
+/** A placeholder without candles left is part of its sale, not a batch to browse. */
+export function isListedBatch(batch: Batch): boolean {
+  return batch.status !== 'sold_out' || !batch.placeholder;
 }

@@ -4,6 +4,7 @@ import { isProduced, type ProducedBatch } from '../schemas/batch';
 import type { Material } from '../schemas/material';
 import type { Recipe } from '../schemas/recipe';
 import type { RecordTables } from '../schemas/tables';
+import { isListedBatch } from './batches';
 
 /** Lists the latest active, scented recipe of each size: recipes that differ only in their oils. */
 export function listRecipeSizes(tables: RecordTables): Recipe[] {
@@ -28,7 +29,9 @@ export function listRecipeSizes(tables: RecordTables): Recipe[] {
 
 /** Lists a recipe's produced batches, newest first. */
 export function listRecipeBatches(tables: RecordTables, recipeId: string): ProducedBatch[] {
-  const batches = tables.batches.filter((batch) => batch.recipeId === recipeId).filter(isProduced);
+  const batches = tables.batches
+    .filter((batch) => batch.recipeId === recipeId && isListedBatch(batch))
+    .filter(isProduced);
   return sortByKey(batches, (batch) => batch.pourDate).reverse();
 }
 

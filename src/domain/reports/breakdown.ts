@@ -1,91 +1,97 @@
-import { allocateAmount } from '@/lib/allocation';
-import { filterByPeriod, type Period } from '@/lib/calendar';
+import { filterByPeriod, type IsoDate, type Period } from '@/lib/calendar';
 import { groupByKey, sortByKey, sumBy } from '@/lib/collections';
 
 import { countWrittenOffUnits } from '../ledger/batch-units';
+import { splitPosting, type SalePosting } from '../ledger/sale-postings';
 import { calculateUnitsCost } from '../queries/batches';
-import { calculateRevenue } from '../queries/sales';
+import { calculateExpenseTotal } from '../queries/expenses';
 import { isProduced, type Batch } from '../schemas/batch';
-import type { SaleChannel } from '../schemas/outlet';
-import { getRow } from '../schemas/rows';
-import type { Sale, SaleLine } from '../schemas/sale';
+import { indexById } from '../schemas/rows';
+import type { Sale } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
-import { calculateSalesProfit } from './estimate';
-
-export interface SaleFilter {
-  period?: Period;
-  channel?: SaleChannel;
-  recipeId?: string;
-  batchId?: string;
-}
-
-/** Returns each line with its share of the sale's fees, by line revenue. */
-export function allocateSaleFees(sale: Sale) {
-  const shares = allocateAmount(
-    sale.fees,
-    sale.lines.map((line) => calculateRevenue([line])),
-  );
-  return sale.lines.map((line, index) => ({ sale, line, fees: shares[index] ?? 0 }));
-}
-
-/** With `recipeId` or `batchId`, each sale is reduced to its matching lines and their fees. */
-export function selectSales(
-  tables: RecordTables,
-  { period, channel, recipeId, batchId }: SaleFilter,
-): readonly Sale[] {
-  const inPeriod = period ? filterByPeriod(tables.sales, period) : tables.sales;
-  const sales = channel ? inPeriod.filter((sale) => sale.channel === channel) : inPeriod;
-  if (!recipeId && !batchId) return sales;
-  const isMatch = (line: SaleLine) =>
-    batchId
-      ? line.batchId === batchId
-      : getRow(tables, 'batches', line.batchId).recipeId === recipeId;
-  return sales
-    .filter((sale) => sale.lines.some(isMatch))
-    .map((sale) => ({
-      ...sale,
-      lines: sale.lines.filter(isMatch),
-      fees: sumBy(allocateSaleFees(sale), ({ line, fees }) => (isMatch(line) ? fees : 0)),
-    }));
-}
+import { countPostingUnits, selectPostings, sumPostings } from './postings';
 
 function calculateBreakdown<Key>(
   tables: RecordTables,
-  period: Period,
-  getKey: (sale: Sale, line: SaleLine) => Key,
+  postings: readonly SalePosting[],
+  getKey: (posting: SalePosting) => Key,
 ) {
-  const allocations = filterByPeriod(tables.sales, period).flatMap(allocateSaleFees);
-  const groups = Array.from(
-    groupByKey(allocations, ({ sale, line }) => getKey(sale, line)),
-    ([key, group]) => {
-      const lines = group.map(({ line }) => line);
-      return {
-        key,
-        unitCount: sumBy(lines, (line) => line.qty),
-        ...calculateSalesProfit(tables, [{ lines, fees: sumBy(group, ({ fees }) => fees) }]),
-      };
-    },
-  );
+  const groups = Array.from(groupByKey(postings, getKey), ([key, group]) => ({
+    key,
+    unitCount: countPostingUnits(group),
+    ...sumPostings(tables, group),
+  }));
   return sortByKey(groups, ({ profit }) => -profit);
 }
 
+/** The key of shipping, tips and other amounts is the empty string. */
 export function calculateProfitByRecipe(tables: RecordTables, period: Period) {
+  const batches = indexById(tables.batches);
   return calculateBreakdown(
     tables,
-    period,
-    (_sale, line) => getRow(tables, 'batches', line.batchId).recipeId,
+    selectPostings(tables, { period }).flatMap(splitPosting),
+    ({ lines }) => batches.get(lines[0]?.batchId ?? '')?.recipeId ?? '',
   );
 }
 
 export function calculateProfitByChannel(tables: RecordTables, period: Period) {
-  return calculateBreakdown(tables, period, (sale) => sale.channel);
+  return calculateBreakdown(tables, selectPostings(tables, { period }), ({ sale }) => sale.channel);
+}
+
+/** `netProfit` is `profit` less the expenses that name the outlet. The key of other sales is the empty string. */
+export function calculateProfitByOutlet(tables: RecordTables, period: Period) {
+  const postings = groupByKey(
+    selectPostings(tables, { period }),
+    ({ sale }) => sale.outletId ?? '',
+  );
+  const outletExpenses = groupByKey(
+    filterByPeriod(tables.expenses, period).filter(({ outletId }) => outletId),
+    ({ outletId = '' }) => outletId,
+  );
+  const groups = Array.from(new Set([...postings.keys(), ...outletExpenses.keys()]), (key) => {
+    const group = postings.get(key) ?? [];
+    const totals = sumPostings(tables, group);
+    const expenses = calculateExpenseTotal(outletExpenses.get(key) ?? []);
+    return {
+      key,
+      unitCount: countPostingUnits(group),
+      ...totals,
+      expenses,
+      netProfit: totals.profit - expenses,
+    };
+  });
+  return sortByKey(groups, ({ netProfit }) => -netProfit);
 }
 
 export function calculateBatchProfit(tables: RecordTables, batch: Batch) {
-  const sales = selectSales(tables, { batchId: batch.id });
+  const postings = selectPostings(tables, { batchId: batch.id });
   return {
-    ...calculateSalesProfit(tables, sales),
-    sales,
+    ...sumPostings(tables, postings),
+    postings,
     stockLosses: isProduced(batch) ? calculateUnitsCost(batch, countWrittenOffUnits(batch)) : 0,
+  };
+}
+
+/** One day at one outlet, or at all of them. `takings` include tax, and are after that day's refunds. */
+export function summarizeSalesDay(tables: RecordTables, date: IsoDate, outletId?: string) {
+  const postings = selectPostings(tables, { period: { startDate: date, endDate: date }, outletId });
+  const totals = sumPostings(tables, postings);
+  const expenses = tables.expenses.filter(
+    (expense) =>
+      expense.date === date && (outletId === undefined || (expense.outletId ?? '') === outletId),
+  );
+  const sumTakings = (method: Sale['paymentMethod']) =>
+    sumBy(postings, ({ sale, revenue, tax }) =>
+      sale.paymentMethod === method ? revenue + tax : 0,
+    );
+  return {
+    ...totals,
+    saleCount: postings.filter(({ refund }) => !refund).length,
+    unitCount: countPostingUnits(postings),
+    takings: totals.revenue + totals.tax,
+    cashTakings: sumTakings('cash'),
+    cardTakings: sumTakings('card'),
+    expenses,
+    netProfit: totals.profit - calculateExpenseTotal(expenses),
   };
 }

@@ -1,27 +1,19 @@
 import {
   filterByPeriod,
   getMonthPeriod,
+  isInPeriod,
   shiftDate,
   type IsoDate,
   type Period,
 } from '@/lib/calendar';
-import { sumBy } from '@/lib/collections';
 import { roundDecimal, toDecimal, type MinorUnits } from '@/lib/decimal';
 
-import { calculateUnitsCost, getProducedBatch } from '../queries/batches';
-import { findCostOmissions } from '../queries/costing';
+import { getProducedBatch, hasIncompleteCost } from '../queries/batches';
 import { calculateExpenseTotal } from '../queries/expenses';
-import { calculateRevenue } from '../queries/sales';
-import type { Sale, SaleLine } from '../schemas/sale';
+import type { Sale } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
+import { selectPostings, sumPostings, type SalesProfit } from './postings';
 import { calculateLossTotal, listStockLosses } from './stock-losses';
-
-export interface SalesProfit {
-  revenue: MinorUnits;
-  fees: MinorUnits;
-  costOfGoodsSold: MinorUnits;
-  profit: MinorUnits;
-}
 
 export interface ProfitEstimate extends SalesProfit {
   expenses: MinorUnits;
@@ -29,22 +21,8 @@ export interface ProfitEstimate extends SalesProfit {
   stockLosses: MinorUnits;
 }
 
-/** Calculates revenue − fees − cost of goods sold. */
-export function calculateSalesProfit(
-  tables: RecordTables,
-  sales: readonly { fees: MinorUnits; lines: readonly Omit<SaleLine, 'id'>[] }[],
-): SalesProfit {
-  const lines = sales.flatMap((sale) => sale.lines);
-  const revenue = calculateRevenue(lines);
-  const fees = sumBy(sales, (sale) => sale.fees);
-  const costOfGoodsSold = sumBy(lines, (line) =>
-    calculateUnitsCost(getProducedBatch(tables, line.batchId), line.qty),
-  );
-  return { revenue, fees, costOfGoodsSold, profit: revenue - fees - costOfGoodsSold };
-}
-
 function calculateNetProfit(tables: RecordTables, period: Period) {
-  const salesProfit = calculateSalesProfit(tables, filterByPeriod(tables.sales, period));
+  const salesProfit = sumPostings(tables, selectPostings(tables, { period }));
   const expenses = calculateExpenseTotal(filterByPeriod(tables.expenses, period));
   return { ...salesProfit, expenses, profit: salesProfit.profit - expenses };
 }
@@ -68,7 +46,7 @@ export function calculateMarginPercent({
   profit,
   revenue,
 }: Pick<SalesProfit, 'profit' | 'revenue'>): number | undefined {
-  return revenue === 0 ? undefined : roundDecimal(toDecimal(profit).times(100).div(revenue), 0);
+  return revenue <= 0 ? undefined : roundDecimal(toDecimal(profit).times(100).div(revenue), 0);
 }
 
 /** Returns the 12 calendar months that end with the month of `endDate`, oldest first. */
@@ -77,7 +55,7 @@ export function calculateMonthlyProfit(tables: RecordTables, endDate: IsoDate) {
   const range = { startDate: getMonth(0).startDate, endDate: getMonth(11).endDate };
   const narrowed = {
     ...tables,
-    sales: filterByPeriod(tables.sales, range),
+    sales: tables.sales.filter((sale) => sale.refunds ?? isInPeriod(sale.date, range)),
     expenses: filterByPeriod(tables.expenses, range),
   };
   return Array.from({ length: 12 }, (_, index) => {
@@ -86,10 +64,15 @@ export function calculateMonthlyProfit(tables: RecordTables, endDate: IsoDate) {
   });
 }
 
-/** Lists the batches in `sales` whose frozen cost leaves something out. */
+/** Lists the batches in `sales` whose cost leaves something out. */
 export function listIncompleteCostBatches(tables: RecordTables, sales: readonly Sale[]) {
   const batchIds = new Set(sales.flatMap((sale) => sale.lines.map((line) => line.batchId)));
-  return Array.from(batchIds, (id) => getProducedBatch(tables, id)).filter((batch) =>
-    findCostOmissions(batch.recipeSnapshot),
-  );
+  return Array.from(batchIds, (id) => getProducedBatch(tables, id)).filter(hasIncompleteCost);
+}
+
+/** Returns the date of the earliest sale or expense. */
+export function findFirstProfitDate({ sales, expenses }: RecordTables): IsoDate | undefined {
+  const selectEarlier = (first: IsoDate | undefined, { date }: { date: IsoDate }) =>
+    first && first <= date ? first : date;
+  return sales.reduce(selectEarlier, expenses.reduce(selectEarlier, undefined));
 }

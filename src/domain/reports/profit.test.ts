@@ -1,3 +1,5 @@
+import { ALL_TIME } from '@/lib/calendar';
+
 import * as domain from '..';
 import { createPouredLedger, createRecipeLedger, DATE, JANUARY } from '../../../dev/testing/ledger';
 
@@ -21,6 +23,7 @@ test('profit is revenue less fees, cost of goods sold and expenses in the period
   });
   expect(domain.calculateProfit(ledger.tables, JANUARY)).toEqual({
     revenue: 20000,
+    tax: 0,
     fees: 1000,
     costOfGoodsSold: 6000,
     expenses: 3000,
@@ -89,4 +92,41 @@ test('stock is valued at average and frozen costs', () => {
     materials: { total: 6750 },
     candles: { total: 4500 },
   });
+});
+
+test('a year’s stock reconciles, and an outlet bears its own expenses', () => {
+  const ledger = createRecipeLedger();
+  ledger.addMaterial('wax', {
+    openingStock: { id: 'opening', quantity: 1000, totalCost: 2000, date: '2026-02-01' },
+  });
+  ledger.addCandles('existing', 5, 300, '2025-12-01');
+  ledger.buyStock('wax', 4000, 8000, '2026-03-01');
+  ledger.pourBatch('batch', 10, { pourDate: '2026-03-02' });
+  ledger.adjustStock('wax', -100, 'damage', '2026-04-01');
+  ledger.addSale('sale', [['batch', 4, 11875]], {
+    date: '2026-06-06',
+    tax: 3620,
+    isTaxIncluded: true,
+    channelLabel: 'Riverside',
+  });
+  const outletId = ledger.tables.outlets[0].id;
+  ledger.runCommand(domain.saveExpense, {
+    id: 'booth',
+    date: '2026-06-06',
+    category: 'booth_fee',
+    amount: 4000,
+    outletId,
+  });
+  ledger.buyStock('wax', 1000, 34000, DATE);
+  expect(domain.calculateYearSummary(ledger.tables, 2026)).toMatchObject({
+    sales: 47500,
+    revenue: 43880,
+    tax: 3620,
+    profit: 38280,
+    stockLosses: 200,
+    stock: { startValue: 1500, openingValue: 2000, purchases: 8000, other: 0, endValue: 9700 },
+  });
+  expect(domain.calculateProfitByOutlet(ledger.tables, ALL_TIME)).toMatchObject([
+    { key: outletId, profit: 42280, netProfit: 38280 },
+  ]);
 });

@@ -7,6 +7,7 @@ import { calculateUnitsCost } from '../queries/batches';
 import { calculateMaterialValue } from '../queries/materials';
 import { isProduced } from '../schemas/batch';
 import type { RecordTables } from '../schemas/tables';
+import { selectPostings } from './postings';
 
 function summarizeLines<Line extends { value: MinorUnits }>(lines: Line[]) {
   return {
@@ -32,8 +33,8 @@ function listMaterialValues(tables: RecordTables, date: IsoDate) {
 
 function listCandleValues(tables: RecordTables, date: IsoDate) {
   const laterSoldCounts = new Map<string, number>();
-  for (const sale of tables.sales) {
-    for (const { batchId, qty } of sale.date > date ? sale.lines : [])
+  for (const posting of selectPostings(tables, { period: { ...ALL_TIME, startDate: date } })) {
+    for (const { batchId, qty } of posting.date > date ? posting.lines : [])
       laterSoldCounts.set(batchId, (laterSoldCounts.get(batchId) ?? 0) + qty);
   }
   return tables.batches.filter(isProduced).flatMap((batch) => {
@@ -59,4 +60,9 @@ export function calculateStockValue(tables: RecordTables, date: IsoDate = ALL_TI
     materials: summarizeLines(listMaterialValues(tables, date)),
     candles: summarizeLines(listCandleValues(tables, date)),
   };
+}
+
+export function calculateStockTotal(tables: RecordTables, date?: IsoDate): MinorUnits {
+  const { materials, candles } = calculateStockValue(tables, date);
+  return materials.total + candles.total;
 }

@@ -20,7 +20,14 @@ import { formulaSchema, listFormulaMaterialIds } from './recipe';
 /** The statuses of a batch whose candles exist or existed. Which of them applies is derived. */
 const PRODUCED_STATUSES = ['poured', 'cured', 'sold_out'] as const;
 export const BATCH_STATUSES = ['planned', ...PRODUCED_STATUSES, 'cancelled'] as const;
-export const WRITE_OFF_REASONS = ['tester', 'gift', 'damaged', 'failed_batch', 'other'] as const;
+export const WRITE_OFF_REASONS = [
+  'tester',
+  'gift',
+  'damaged',
+  'failed_batch',
+  'replacement',
+  'other',
+] as const;
 
 export const writeOffSchema = z.object({
   id: idSchema,
@@ -83,6 +90,8 @@ const productionSchema = z.object({
   /** Absent for candles that were entered without a pour. */
   recipeSnapshot: z.optional(recipeSnapshotSchema),
   isOpeningStock: z.optional(z.boolean()),
+  /** Present when the batch stands in for candles that a sale took beyond the stock. */
+  placeholder: z.optional(z.object({ saleId: idSchema, isCostIncomplete: z.boolean() })),
 });
 
 export const batchSchema = z.discriminatedUnion('status', [

@@ -21,6 +21,7 @@ const detailFields = {
   category: z.enum(EXPENSE_CATEGORY_VALUES),
   amount: createIntegerSchema(RANGES.positiveAmount),
   note: noteSchema,
+  outletId: z.optional(idSchema),
 };
 
 export const expenseSchema = z.object({

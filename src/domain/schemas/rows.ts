@@ -100,3 +100,18 @@ export function removeRow(tables: Tables, tableName: RecordTableName, id: string
 export function trimOptionalText(text: string | undefined): string | undefined {
   return text?.trim() || undefined;
 }
+
+/** Replaces each row whose id is a key of `replacements`, or removes it where the value is `undefined`. */
+export function replaceRows<Name extends RecordTableName>(
+  tables: Tables,
+  tableName: Name,
+  replacements: ReadonlyMap<string, RowTypes[Name] | undefined>,
+): Tables {
+  if (replacements.size === 0) return tables;
+  const kept = filterRows(
+    tables,
+    tableName,
+    ({ id }) => !replacements.has(id) || replacements.get(id) !== undefined,
+  );
+  return updateRows(kept, tableName, (row) => replacements.get(row.id) ?? row);
+}

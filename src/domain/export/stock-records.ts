@@ -1,5 +1,5 @@
 // Each function maps a row to a record whose keys, in order, are the CSV header.
-import type { CsvCell } from '@/lib/csv';
+import { groupByKey, sumBy } from '@/lib/collections';
 import {
   convertToMajorUnits,
   roundDecimal,
@@ -10,76 +10,44 @@ import {
 import { memoizeByIdentity } from '@/lib/memoize';
 
 import { countSoldUnits, countWrittenOffUnits } from '../ledger/batch-units';
-import { getBatchName } from '../ledger/cure-reminders';
 import type { ReplayEntry } from '../ledger/replay';
 import { getStockHistory } from '../ledger/stock-history';
+import { hasIncompleteCost } from '../queries/batches';
 import { summarizeBurnTest } from '../queries/burn-tests';
-import { calculateRecipeCosting, findCostOmissions, listBatchCostLines } from '../queries/costing';
+import { calculateRecipeCosting, listBatchCostLines } from '../queries/costing';
 import { calculateMaterialValue } from '../queries/materials';
 import { isProduced, type Batch, type WriteOff } from '../schemas/batch';
 import type { Burn, BurnTest } from '../schemas/burn-test';
-import type { Expense } from '../schemas/expense';
 import type { Material } from '../schemas/material';
 import {
   getCorrectionReason,
   hasPrice,
   isStockCorrection,
   type StockMovement,
+  type SupplierOrder,
 } from '../schemas/movement';
 import type { Recipe } from '../schemas/recipe';
 import type { Reminder } from '../schemas/reminder';
 import { getRow } from '../schemas/rows';
-import type { Sale, SaleLine } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
+import {
+  createAmountCell,
+  createBatchCells,
+  createDateCell,
+  createMaterialCells,
+} from './csv-cells';
 
-function createAmountCell(amount: MinorUnits | undefined): CsvCell {
-  return amount === undefined ? undefined : { literal: convertToMajorUnits(amount).toFixed(2) };
-}
-
-function createDateCell(date: string | undefined): CsvCell {
-  return date === undefined ? undefined : { literal: date };
-}
-
-function createBatchCells(tables: RecordTables, batchId: string | undefined) {
-  return {
-    batch_id: batchId,
-    batch: batchId && getBatchName(tables, getRow(tables, 'batches', batchId)),
-  };
-}
-
-function createMaterialCells(tables: RecordTables, materialId: string | undefined) {
-  return {
-    material_id: materialId,
-    material: materialId && getRow(tables, 'materials', materialId).name,
-  };
-}
-
-export function createSaleLineRecord(
-  tables: RecordTables,
-  { sale, line, fees }: { sale: Sale; line: SaleLine; fees: MinorUnits },
-) {
-  return {
-    date: createDateCell(sale.date),
-    channel: sale.channel,
-    batch: createBatchCells(tables, line.batchId).batch,
-    qty: line.qty,
-    unit_price: createAmountCell(line.unitPrice),
-    fees: createAmountCell(fees),
-  };
-}
-
-export function createExpenseRecord(
-  tables: RecordTables,
-  { id, date, category, amount, note, seriesId }: Expense,
-) {
-  return {
-    id,
+export function createOrderRecords(tables: RecordTables, orders: readonly SupplierOrder[]) {
+  const linesByOrderId = groupByKey(
+    tables.movements.filter((movement) => movement.type === 'purchase'),
+    (line) => line.orderId,
+  );
+  return orders.map(({ id, date, shippingAndTax }) => ({
+    order_id: id,
     date: createDateCell(date),
-    category,
-    amount: createAmountCell(amount),
-    note,
-    repeat: seriesId && getRow(tables, 'expenseSeries', seriesId).frequency,
-  };
+    shipping_and_tax: createAmountCell(shippingAndTax),
+    total: createAmountCell(sumBy(linesByOrderId.get(id) ?? [], (line) => line.totalCost)),
+  }));
 }
 
 export function createBatchRecord(tables: RecordTables, batch: Batch) {
@@ -101,7 +69,7 @@ export function createBatchRecord(tables: RecordTables, batch: Batch) {
     units_remaining: batch.unitsRemaining,
     total_cost: createAmountCell(produced?.totalCost),
     unit_cost: createAmountCell(produced?.unitCost),
-    cost_incomplete: findCostOmissions(produced?.recipeSnapshot) !== undefined,
+    cost_incomplete: produced !== undefined && hasIncompleteCost(produced),
     opening_stock: produced?.isOpeningStock ?? false,
     rating: batch.rating,
     result_notes: batch.resultNotes,
@@ -110,6 +78,7 @@ export function createBatchRecord(tables: RecordTables, batch: Batch) {
     oil_added_temperature: batch.temperatures?.oilAdded,
     pour_temperature: batch.temperatures?.poured,
     room_temperature: batch.temperatures?.room,
+    placeholder: produced?.placeholder !== undefined,
   };
 }
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { listRestockItems } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
@@ -26,7 +26,7 @@ export const NO_MATERIALS: EmptyViewProps = {
   action: ADD_MATERIAL_ACTION,
 };
 
-export function InventoryList() {
+export function MaterialList({ toolbar }: { toolbar: ReactNode }) {
   const tables = useTables();
   const [query, setQuery] = useState('');
   const materials = useMemo(() => sortByName(tables.materials), [tables.materials]);
@@ -41,6 +41,7 @@ export function InventoryList() {
     <ListScreen
       title="Inventory"
       placement="tab"
+      toolbar={toolbar}
       header={
         materials.length > 0 && (
           <>

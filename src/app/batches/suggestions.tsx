@@ -1,0 +1,1 @@
+export { ProductionSuggestions as default } from '@/components/batches/production-suggestions';

@@ -1,0 +1,1 @@
+export { OutletList as default } from '@/components/outlets/outlet-list';

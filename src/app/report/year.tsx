@@ -1,0 +1,1 @@
+export { YearSummary as default } from '@/components/profit/year-summary';

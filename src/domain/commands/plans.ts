@@ -1,0 +1,34 @@
+import { getNextBatchNumber } from '../queries/batches';
+import { batchSchema, type Batch } from '../schemas/batch';
+import { DomainError } from '../schemas/errors';
+import { getRow, indexById, parseRow } from '../schemas/rows';
+import { assertBatchStatus } from './batch-assertions';
+import type { Command } from './command';
+
+export type PlanInput = Pick<Batch, 'id' | 'recipeId' | 'plannedCount' | 'pourDate' | 'cureDays'>;
+
+export const planBatches: Command<readonly PlanInput[]> = (tables, inputs) => {
+  const storedBatches = indexById(tables.batches);
+  let batchNumber = getNextBatchNumber(tables);
+  const plans = inputs.map((input) => {
+    const stored = storedBatches.get(input.id);
+    if (stored) assertBatchStatus(stored, ['planned']);
+    const { recipeId } = input;
+    if (getRow(tables, 'recipes', recipeId).archived && recipeId !== stored?.recipeId)
+      throw new DomainError('recipe_archived', 'An archived recipe cannot be planned', {
+        recipeId,
+      });
+    return parseRow(batchSchema, {
+      ...stored,
+      ...input,
+      batchNumber: stored?.batchNumber ?? batchNumber++,
+      status: 'planned',
+      unitsRemaining: 0,
+      writeOffs: [],
+    });
+  });
+  return { ...tables, batches: [...new Map([...storedBatches, ...indexById(plans)]).values()] };
+};
+
+export const planBatch: Command<PlanInput> = (tables, input, context) =>
+  planBatches(tables, [input], context);

@@ -1,0 +1,96 @@
+import {
+  ALL_TIME,
+  filterByPeriod,
+  getPresetPeriod,
+  isInPeriod,
+  type IsoDate,
+  type Period,
+} from '@/lib/calendar';
+import { groupByKey, sortByKey, sumBy } from '@/lib/collections';
+import type { MinorUnits } from '@/lib/decimal';
+
+import type { ReplayEntry } from '../ledger/replay';
+import { calculateRevenue, type SalePosting } from '../ledger/sale-postings';
+import { getStockHistory } from '../ledger/stock-history';
+import { calculateCategoryTotals } from '../queries/expenses';
+import { calculateMaterialValue } from '../queries/materials';
+import { isProduced } from '../schemas/batch';
+import type { RecordTables } from '../schemas/tables';
+import { calculateMonthlyProfit, calculateProfit } from './estimate';
+import { selectPostings } from './postings';
+import { calculateLossTotal, listStockLosses } from './stock-losses';
+import { calculateStockTotal } from './stock-value';
+
+/** Lists the years that have a sale, refund, expense, pour, write-off or stock movement in `period`, newest first. */
+export function listRecordYears(tables: RecordTables, period = ALL_TIME): number[] {
+  const years = new Set<string>();
+  const addYear = ({ date }: { date: IsoDate }) =>
+    isInPeriod(date, period) && years.add(date.slice(0, 4));
+  for (const rows of [tables.sales, tables.expenses, tables.movements]) rows.forEach(addYear);
+  for (const sale of tables.sales) sale.refunds?.forEach(addYear);
+  for (const batch of tables.batches.filter(isProduced))
+    [{ date: batch.pourDate }, ...batch.writeOffs].forEach(addYear);
+  return sortByKey(Array.from(years, Number), (year) => -year);
+}
+
+function summarizeIncome(postings: readonly SalePosting[]) {
+  const sales = postings.filter(({ refund }) => !refund).map(({ sale }) => sale);
+  return {
+    sales: sumBy(sales, ({ lines }) => calculateRevenue(lines)),
+    discounts: sumBy(sales, ({ discount = 0 }) => discount),
+    otherIncome: sumBy(
+      sales,
+      ({ shippingCharged = 0, otherAmount = 0 }) => shippingCharged + otherAmount,
+    ),
+    includedTax: sumBy(sales, ({ tax = 0, isTaxIncluded }) => (isTaxIncluded ? tax : 0)),
+    refunds: sumBy(postings, ({ refund, revenue }) => (refund ? -revenue : 0)),
+  };
+}
+
+/** The value that opening stock, existing candles and placeholder batches brought in. */
+function calculateOpeningValue(tables: RecordTables, period: Period): MinorUnits {
+  const openingStock = tables.movements.filter(
+    ({ type, date }) => type === 'opening_stock' && isInPeriod(date, period),
+  );
+  const materialValue = sumBy(openingStock, (movement) => {
+    const history = getStockHistory(tables, movement.materialId);
+    const index = history.findIndex((entry) => entry.movement === movement);
+    const getValue = (entry: ReplayEntry | undefined) =>
+      entry ? calculateMaterialValue(entry) : 0;
+    return getValue(history[index]) - getValue(history[index - 1]);
+  });
+  return (
+    materialValue +
+    sumBy(tables.batches.filter(isProduced), (batch) =>
+      !batch.recipeSnapshot && isInPeriod(batch.pourDate, period) ? batch.totalCost : 0,
+    )
+  );
+}
+
+export function calculateYearSummary(tables: RecordTables, year: number) {
+  const period = getPresetPeriod('this_year', `${year}-01-01`);
+  const estimate = calculateProfit(tables, period);
+  const startValue = calculateStockTotal(tables, `${year - 1}-12-31`);
+  const endValue = calculateStockTotal(tables, period.endDate);
+  const openingValue = calculateOpeningValue(tables, period);
+  const purchases = sumBy(filterByPeriod(tables.movements, period), (movement) =>
+    movement.type === 'purchase' ? movement.totalCost : 0,
+  );
+  const expectedValue =
+    startValue + openingValue + purchases - estimate.costOfGoodsSold - estimate.stockLosses;
+  return {
+    period,
+    ...estimate,
+    ...summarizeIncome(selectPostings(tables, { period })),
+    expensesByCategory: calculateCategoryTotals(filterByPeriod(tables.expenses, period)),
+    lossesByReason: Array.from(
+      groupByKey(listStockLosses(tables, period), ({ reason }) => reason),
+      ([reason, losses]) => ({
+        reason,
+        amount: calculateLossTotal(losses),
+      }),
+    ),
+    months: calculateMonthlyProfit(tables, period.endDate),
+    stock: { startValue, openingValue, purchases, other: endValue - expectedValue, endValue },
+  };
+}
