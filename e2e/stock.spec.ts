@@ -15,8 +15,9 @@ test('starting with what is on the shelf needs no pour', async ({ app }) => {
   await expect(app.getItem('Fig oil')).toContainText('500 ml');
   await app.tapTab('Batches');
   await app.tapButton('Add existing candles');
-  await app.pickOption('Recipe', 'Lavender Tin');
-  await app.saveFields({ 'Number of candles': '8', 'Cost per candle': '4.25' });
+  await app.saveFields({ 'Quantity, Lavender Tin': '8' });
+  await app.expectText('Lavender Tin: Enter what one candle cost you.');
+  await app.saveFields({ 'Cost per candle, Lavender Tin': '4.25' });
   await expect(app.getItem('Lavender Tin #1')).toContainText('8 left');
   expect(await app.readTable('materials')).toMatchObject([
     { onHand: 0 },

@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 
 import * as domain from '@/domain';
 
+import { SALES_FILES } from './importFiles';
+
 const createIdArbitrary = (prefix, count = 3) =>
   fc.nat(count - 1).map((index) => `${prefix}-${index}`);
 const createHundredthsArbitrary = (min, max) =>
@@ -214,6 +216,15 @@ const COMMAND_FIELDS = {
   snoozeReminder: { id: reminderId, interval: fc.constantFrom('hour', 'day', 'week') },
   removeReminder: { id: reminderId },
   applyDueEvents: {},
+  importSales: {
+    text: fc.constantFrom(
+      ...Object.values(SALES_FILES).map((text) => text.replaceAll('2026-10-03', '2027-01-07')),
+    ),
+    defaultMatch: fc.record({ recipeId, candlesPerItem: smallCount }),
+    skipsShortOrders: fc.boolean(),
+    returnsCandles: fc.boolean(),
+  },
+  removeImport: { index: fc.nat(1) },
   saveSettings: {
     currencySymbol: fc.constantFrom('€', '1'),
     weightDisplay: fc.constant('oz'),

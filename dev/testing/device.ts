@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { parseBackup, serializeBackup } from '@/db/backup-format';
 import { openRecordStore } from '@/db/record-store';
 
 import { createFakeSnapshotFiles } from '../fakeSnapshotFiles';
 import { createMemoryStorage } from '../memoryStorage';
+import { NOW } from './ledger';
 
 export const FAULT_MODES = ['throw', 'stop', 'stop_and_empty'];
 const WRITE_METHODS = ['set', 'remove', 'clearAll', 'trim'];
@@ -63,3 +65,6 @@ export function createDevice(initialContents = {}) {
 
   return device;
 }
+
+/** Returns what a backup of `tables` restores. Throws when they are invalid or inconsistent. */
+export const restoreFromBackup = (tables) => parseBackup(serializeBackup(tables, NOW)).tables;

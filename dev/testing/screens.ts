@@ -1,6 +1,7 @@
 import * as domain from '@/domain';
 
 import { createSampleBusiness } from '../sample/sampleBusiness';
+import { importSalesText, SALES_FILES } from './importFiles';
 import { createLedger, DATE, NOW } from './ledger';
 
 const LONG_NAME = 'Midnight Blackberry, Bay and Smoked Sandalwood Extravaganza!';
@@ -72,6 +73,10 @@ export function createScreenTables(isExtreme) {
     amount: getAmount(1850),
     note: isExtreme ? LONG_NAME : 'Tissue paper',
   });
+  importSalesText(ledger, SALES_FILES.etsy_items);
+  importSalesText(ledger, SALES_FILES.etsy_statement);
+  // No record names a statement's import, so its generated id can be replaced.
+  ledger.tables.imports.at(-1).id = 'import';
   if (!isExtreme) return ledger.tables;
 
   ledger.runCommand(domain.saveMaterial, {
@@ -103,6 +108,10 @@ export const STATIC_ROUTES = [
   '/materials/new',
   '/purchases/new',
   '/restock',
+  '/stocktake',
+  '/imports',
+  '/imports/sales',
+  '/imports/materials',
   '/recipes/new',
   '/recipes/new-scent',
   '/calculator',
@@ -160,6 +169,8 @@ export const RECORD_ROUTES = [
   '/sales/sale/refund?refundId=refund',
   '/outlets/outlet',
   '/expenses/expense',
+  '/expenses/etsy:2026-11:postage',
+  '/imports/import',
   '/expenses/series/shop-plan',
   '/reminders/count-reminder',
 ];
@@ -188,4 +199,6 @@ export const OVERLAY_STEPS = [
   ['/expenses/new', 'Save'],
   ['/reminders', /^Snooze/],
   ['/export', 'Export'],
+  ['/imports/import', 'Remove import'],
+  ['/batches/opening-stock', /^One more/],
 ];

@@ -111,14 +111,15 @@ function createDriver(page) {
         content: await readFile(await download.path(), 'utf8'),
       };
     },
-    async uploadBackup(content) {
+    uploadBackup: (content) => app.uploadFile('Choose a backup file', content),
+    async uploadFile(buttonName, content) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        app.tapButton('Choose a backup file'),
+        app.tapButton(buttonName),
       ]);
       await chooser.setFiles({
-        name: 'backup.json',
-        mimeType: 'application/json',
+        name: 'upload',
+        mimeType: 'application/octet-stream',
         buffer: Buffer.from(content),
       });
     },

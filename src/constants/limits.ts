@@ -9,6 +9,7 @@ const MAX_QUANTITY = 10_000_000;
 /** Inclusive ranges shared by the table schemas and the editors. Amounts are in minor units. */
 export const RANGES = {
   amount: { min: 0, max: MAX_MINOR_UNITS },
+  signedAmount: { min: -MAX_MINOR_UNITS, max: MAX_MINOR_UNITS },
   positiveAmount: { min: 1, max: MAX_MINOR_UNITS },
   quantity: { min: 0, max: MAX_QUANTITY },
   positiveQuantity: { min: 0.01, max: MAX_QUANTITY },
@@ -35,6 +36,9 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_CURRENCY_SYMBOL_LENGTH = 4;
 export const MAX_LINE_COUNT = 100;
 export const MAX_BACKUP_BYTES = 100_000_000;
+export const MAX_IMPORT_BYTES = 20_000_000;
+export const MAX_IMPORT_ROW_COUNT = 20_000;
+export const MAX_ID_LENGTH = 64;
 
 /** Editors reject dates outside this range, which result from a mistyped year. */
 export const INPUT_DATE_RANGE = { startDate: '2000-01-01', endDate: '2099-12-31' } as const;

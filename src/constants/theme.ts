@@ -51,7 +51,7 @@ export const SUMMARY_GRADIENT = ['#3F1D6B', '#8A3A9E'] as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { control: 12, card: 16, sheet: 24, round: 999 } as const;
-export const SIZES = { touchTarget: 44, control: 50, contentWidth: 640 } as const;
+export const SIZES = { touchTarget: 44, rowField: 130, control: 50, contentWidth: 640 } as const;
 export const SHADOWS = {
   card: '0 1px 4px rgba(28, 22, 38, 0.06)',
   floating: '0 6px 16px rgba(28, 22, 38, 0.25)',

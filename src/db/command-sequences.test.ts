@@ -7,11 +7,17 @@ import { sumBy } from '@/lib/collections';
 
 import { COMMAND_NAMES, commandArbitrary, MATERIALS } from '../../dev/testing/commandArbitraries';
 import { createDevice } from '../../dev/testing/device';
+import { importSales } from '../../dev/testing/importFiles';
 import { createLedger } from '../../dev/testing/ledger';
 import { parseBackup, serializeBackup } from './backup-format';
 
 const YEAR = { startDate: '2027-01-01', endDate: '2027-12-31' };
-const COMMANDS = { ...domain };
+const COMMANDS = {
+  ...domain,
+  importSales,
+  removeImport: (tables, { index }, context) =>
+    domain.removeImport(tables, { id: tables.imports[index]?.id }, context),
+};
 const sumField = (rows, field) => rows.reduce((total, row) => total + row[field], 0);
 
 function createInitialTables() {
@@ -25,6 +31,13 @@ function createInitialTables() {
   });
   ledger.pourBatch('batch-0', 9, { recipeId: 'recipe-0' });
   ledger.planBatch('batch-1', 9, { recipeId: 'recipe-0' });
+  ledger.runCommand(domain.saveExpense, {
+    id: 'expense-0',
+    date: '2027-01-01',
+    category: 'other',
+    amount: 100,
+    repeat: 'weekly',
+  });
   return ledger.tables;
 }
 

@@ -1,6 +1,7 @@
 // The domain API. It has no React, I/O or clock dependency and loads in plain Node.
 export {
   BATCH_STATUSES,
+  formatBatchNumber,
   isProduced,
   WRITE_OFF_REASONS,
   type Batch,
@@ -26,6 +27,7 @@ export {
   type ExpenseSeries,
 } from './schemas/expense';
 export { dateSchema } from './schemas/fields';
+export { SALES_SOURCES, type ImportRecord, type SalesSource } from './schemas/import';
 export {
   CATEGORY_UNITS,
   MATERIAL_CATEGORIES,
@@ -146,6 +148,7 @@ export {
   calculateShortage,
   canBecomeOpeningStock,
   getKnownUnitCost,
+  getStockLevel,
   isLowStock,
   isMaterialReferenced,
   listRecipesUsingMaterial,
@@ -206,6 +209,7 @@ export {
   markBatchNotCured,
   saveBatchReview,
   saveOpeningStockBatch,
+  saveOpeningStockBatches,
 } from './commands/batches';
 export { removeBurnTest, saveBurnTest } from './commands/burn-tests';
 export { type Command, type CommandContext } from './commands/command';
@@ -231,6 +235,7 @@ export {
   saveAdjustment,
   saveOpeningStock,
   saveStockCount,
+  saveStockCounts,
 } from './commands/movements';
 export { removeOutlet, saveOutlet, setOutletArchived } from './commands/outlets';
 export { repricePlaceholder } from './commands/placeholders';
@@ -268,7 +273,7 @@ export {
   savePurchase,
   saveSupplierOrder,
 } from './commands/supplier-orders';
-export { revertChange } from './commands/undo';
+export { applyChange, revertChange } from './commands/undo';
 export { removeWriteOff, saveWriteOff } from './commands/write-offs';
 
 export {
@@ -283,6 +288,7 @@ export {
   calculateMonthlyProfit,
   calculateProfit,
   calculateProfitAfterLosses,
+  calculateProfitChange,
   findFirstProfitDate,
   listIncompleteCostBatches,
   type ProfitEstimate,
@@ -299,5 +305,46 @@ export {
 export { calculateLossTotal, listStockLosses, type StockLoss } from './reports/stock-losses';
 export { calculateStockTotal, calculateStockValue } from './reports/stock-value';
 export { calculateYearSummary, listRecordYears } from './reports/year-summary';
+
+export { type ReadOptions } from './import/cell-values';
+export { assertImportSize } from './import/csv-table';
+export { ImportError, type SkippedRows, type SkipReason } from './import/import-error';
+export { importMaterials } from './import/materials/material-import';
+export { resolveMaterialRows } from './import/materials/material-rows';
+export {
+  guessCostBasis,
+  MAX_SHEET_COLUMN_COUNT,
+  readMaterialSheet,
+} from './import/materials/material-sheet';
+export {
+  MATERIAL_FIELDS,
+  type CostBasis,
+  type ImportedMaterial,
+  type MaterialCells,
+  type MaterialChoices,
+  type MaterialColumns,
+  type MaterialField,
+  type MaterialProblem,
+  type MaterialRow,
+  type MaterialSheet,
+} from './import/materials/types';
+export { findCategory } from './import/materials/vocabulary';
+export { removeImport } from './import/removal';
+export { summarizeImportFile, summarizeSalesFile } from './import/sales/file-summary';
+export {
+  createRecipeRanker,
+  listSourceProducts,
+  type MatchChoice,
+  type SourceProduct,
+} from './import/sales/product-matching';
+export { readSalesFile } from './import/sales/sales-file';
+export {
+  DEFAULT_IMPORT_OUTLETS,
+  findImportOutlet,
+  planSalesImport,
+  type SalesImportInput,
+  type SalesImportPlan,
+} from './import/sales/sales-import';
+export { type SalesFile } from './import/sales/types';
 
 export { buildCsvFiles, EXPORT_NAMES, type CsvFile, type ExportName } from './export/csv-files';

@@ -17,11 +17,20 @@ function isConvertible(text: string): boolean {
   );
 }
 
+function needsTextGuard(text: string): boolean {
+  return FORMULA_PATTERN.test(text) || isConvertible(text);
+}
+
+/** Removes the apostrophe that `serializeCsv` puts before text that a spreadsheet would convert. */
+export function removeTextGuard(text: string): string {
+  return text.startsWith("'") && needsTextGuard(text.slice(1)) ? text.slice(1) : text;
+}
+
 function serializeCell(cell: CsvCell): string {
   if (cell === undefined) return '';
   if (typeof cell === 'object') return cell.literal;
   if (typeof cell !== 'string') return String(cell);
-  const text = FORMULA_PATTERN.test(cell) || isConvertible(cell) ? `'${cell}` : cell;
+  const text = needsTextGuard(cell) ? `'${cell}` : cell;
   // A spreadsheet can also split at semicolons and tabs, and evaluate what follows them.
   return /[",;\t\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }

@@ -1,3 +1,5 @@
+import { stringify } from 'safe-stable-stringify';
+
 /** Returns `undefined`, which no JSON text encodes, when `text` is malformed. */
 export function parseJson(text: string): unknown {
   try {
@@ -26,4 +28,9 @@ export function stringifyUpdate(
     previous.every((item, index) => item === next[index]);
   if (!isAppend) return JSON.stringify(next);
   return `${previousText.trimEnd().slice(0, -1)},${JSON.stringify(next.slice(previous.length)).slice(1)}`;
+}
+
+/** Compares two JSON values, ignoring key order and undefined properties. */
+export function isJsonEqual(left: unknown, right: unknown): boolean {
+  return stringify(left) === stringify(right);
 }

@@ -28,3 +28,8 @@ export const sortByName = memoizeByIdentity(
   <Item extends { name: string }>(items: readonly Item[]): readonly Item[] =>
     [...items].sort((left, right) => nameCollator.compare(left.name, right.name)),
 );
+
+/** Splits text into lower-case words and numbers without accents: "8oz Crème" is 8, oz, creme. */
+export function splitWords(text: string): string[] {
+  return normalizeText(text).match(/\p{L}+|\d+(?:\.\d+)?/gu) ?? [];
+}

@@ -8,6 +8,7 @@ import {
   type Tables,
 } from '@/domain';
 import { ALL_TIME, formatDate, type LocalDateTime, type Period } from '@/lib/calendar';
+import type { MinorUnits } from '@/lib/decimal';
 import type { NumberFormatter } from '@/lib/number-format';
 import { deviceLocale } from '@/services/device-locale';
 
@@ -78,4 +79,16 @@ export function describeAddedEntries(
 
 export function describeVenue(tables: RecordTables, { channel, outletId }: Sale): string {
   return joinCaption(CHANNEL_LABELS[channel], outletId && getRow(tables, 'outlets', outletId).name);
+}
+
+/** Lists the non-zero amounts, each followed by its key: "$3.00 off · $1.20 fees". */
+export function describeAmounts(
+  amounts: Record<string, MinorUnits | undefined>,
+  formatCurrency: NumberFormatter['formatCurrency'],
+): string {
+  return joinCaption(
+    ...Object.entries(amounts).map(
+      ([label, amount = 0]) => amount !== 0 && `${formatCurrency(amount)}\u00a0${label}`,
+    ),
+  );
 }

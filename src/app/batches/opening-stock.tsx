@@ -1,1 +1,1 @@
-export { ExistingCandlesEditor as default } from '@/components/batches/existing-candles-editor';
+export { ExistingCandlesList as default } from '@/components/batches/existing-candles-list';

@@ -1,15 +1,7 @@
 import * as z from 'zod/mini';
 
-import {
-  calculateRecipeCosting,
-  getRow,
-  saveOpeningStockBatch,
-  type ProducedBatch,
-} from '@/domain';
-import { useToday } from '@/hooks/use-current-time';
+import { saveOpeningStockBatch, type ProducedBatch } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useRecordId } from '@/hooks/use-record-id';
-import { useTables } from '@/hooks/use-tables';
 
 import {
   AmountField,
@@ -22,7 +14,7 @@ import {
   type NumberSchemas,
 } from '../forms';
 import { RecipePickerField } from '../recipes/recipe-picker-field';
-import { Banner, Card } from '../ui';
+import { Card } from '../ui';
 
 function createSchema(numbers: NumberSchemas) {
   return z.object({
@@ -33,26 +25,14 @@ function createSchema(numbers: NumberSchemas) {
   });
 }
 
-export function ExistingCandlesEditor({ batch }: { batch?: ProducedBatch }) {
-  const tables = useTables();
+export function ExistingCandlesEditor({ batch }: { batch: ProducedBatch }) {
   const { formatAmountInput } = useFormatter();
-  const today = useToday();
-  const id = useRecordId(batch?.id);
   const { form, control, submitCommand } = useEditor(createSchema, {
-    recipeId: batch?.recipeId ?? '',
-    count: String(batch?.actualCount ?? ''),
-    unitCost: formatAmountInput(batch?.unitCost),
-    date: batch?.pourDate ?? today,
+    recipeId: batch.recipeId,
+    count: String(batch.actualCount),
+    unitCost: formatAmountInput(batch.unitCost),
+    date: batch.pourDate,
   });
-
-  function prefillUnitCost(recipeId: string) {
-    if (batch || form.getFieldState('unitCost').isDirty) return;
-    const { unitCost, omissions } = calculateRecipeCosting(
-      tables,
-      getRow(tables, 'recipes', recipeId),
-    );
-    form.setValue('unitCost', omissions ? '' : formatAmountInput(unitCost));
-  }
 
   return (
     <EditorScreen
@@ -61,7 +41,7 @@ export function ExistingCandlesEditor({ batch }: { batch?: ProducedBatch }) {
       onSave={(fields) =>
         submitCommand(
           saveOpeningStockBatch,
-          { id, ...fields },
+          { id: batch.id, ...fields },
           {
             message: 'Candles saved',
             errorFields: { count_below_used: 'count', future_date: 'date', pour_after_use: 'date' },
@@ -69,17 +49,8 @@ export function ExistingCandlesEditor({ batch }: { batch?: ProducedBatch }) {
         )
       }
     >
-      <Banner
-        accent="primary"
-        message="For candles you made before using Pourbook. They’re ready to sell, and nothing is taken from your materials."
-      />
       <Card>
-        <RecipePickerField
-          control={control}
-          name="recipeId"
-          label="Recipe"
-          onSelect={prefillUnitCost}
-        />
+        <RecipePickerField control={control} name="recipeId" label="Recipe" />
         <CountField control={control} name="count" label="Number of candles" />
         <AmountField
           control={control}

@@ -2,7 +2,13 @@ import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING, TEXT_STYLES } from '@/constants/theme';
-import { getRow, listRecipeBurnTests, summarizeBurnTest, type Burn } from '@/domain';
+import {
+  formatBatchNumber,
+  getRow,
+  listRecipeBurnTests,
+  summarizeBurnTest,
+  type Burn,
+} from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { MELT_POOL_LABELS, SOOT_LABELS } from '@/messages/labels';
@@ -62,7 +68,7 @@ export function BurnTestComparison({ recipeId }: { recipeId: string }) {
                   <Row gap="xs">
                     <Badge label={String(index + 1)} accent={getSeriesColor(index)} />
                     <AppText variant="caption">
-                      Batch #{getRow(tables, 'batches', batchId).batchNumber}
+                      Batch {formatBatchNumber(getRow(tables, 'batches', batchId))}
                     </AppText>
                   </Row>
                   <AppText variant="strong" color="primary" numberOfLines={2} style={styles.wick}>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -8,27 +8,13 @@ import {
 
 import { ErrorViewsContext } from '@/context/error-views';
 
-import {
-  ActionBar,
-  AppText,
-  Button,
-  Column,
-  Screen,
-  ScreenContent,
-  useStickyFooter,
-  type ScreenProps,
-} from '../ui';
+import { Screen, ScreenContent, useStickyFooter, type ScreenProps } from '../ui';
+import { SaveBar, type SaveBarProps } from './save-bar';
 
-interface EditorScreenProps<Input extends FieldValues, Output> extends Omit<ScreenProps, 'footer'> {
+interface EditorScreenProps<Input extends FieldValues, Output>
+  extends Omit<ScreenProps, 'footer'>, SaveBarProps {
   form: UseFormReturn<Input, unknown, Output>;
   onSave(values: Output): unknown;
-  saveLabel?: string;
-  saveVariant?: 'danger';
-  /** The live total beside the save button. An absent `value` is shown as a dash. */
-  summary?: { label: string; value: string | undefined };
-  /** Something to know before saving, kept in view above the save button. */
-  notice?: string;
-  secondaryButton?: ReactNode;
 }
 
 /** Keeps the field and label above an error visible. */
@@ -47,13 +33,8 @@ function measureOffset(view: View, ancestor: View): Promise<number> {
 export function EditorScreen<Input extends FieldValues, Output>({
   form,
   onSave,
-  saveLabel = 'Save',
-  saveVariant,
-  summary,
-  notice,
-  secondaryButton,
   children,
-  ...screenProps
+  ...props
 }: EditorScreenProps<Input, Output>) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -74,28 +55,11 @@ export function EditorScreen<Input extends FieldValues, Output>({
   }, [submitCount, errorViews]);
 
   const { footer, bottomOffset } = useStickyFooter(
-    <ActionBar notice={notice ? { accent: 'primary', message: notice } : undefined}>
-      {summary && (
-        <Column accessible style={{ flexGrow: 1, flexShrink: 1 }}>
-          <AppText variant="caption">{summary.label}</AppText>
-          <AppText testID="editor-summary" variant="heading" isNumeric>
-            {summary.value ?? '–'}
-          </AppText>
-        </Column>
-      )}
-      {secondaryButton}
-      <Button
-        label={saveLabel}
-        variant={saveVariant}
-        isFlexible={!summary}
-        style={summary && { minWidth: '45%' }}
-        onPress={form.handleSubmit((values) => onSave(values))}
-      />
-    </ActionBar>,
+    <SaveBar {...props} onPress={form.handleSubmit((values) => onSave(values))} />,
   );
 
   return (
-    <Screen {...screenProps} footer={footer}>
+    <Screen {...props} footer={footer}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={bottomOffset}

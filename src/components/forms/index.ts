@@ -7,6 +7,7 @@ export * from './number-field';
 export * from './number-schemas';
 export * from './picker-field';
 export * from './quantity-field';
+export * from './save-bar';
 export * from './text-input-field';
 export * from './text-schemas';
 export * from './use-editor';

@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useFormatter } from '@/hooks/use-formatter';
 import { listCompatibleUnits, type InputUnit } from '@/lib/units';
 
-import { AppText, Icon, OptionSheet, Row, TouchTarget } from '../ui';
+import { AppText, Icon, OptionSheet, Row, TouchTarget, type FieldFrameProps } from '../ui';
 import { useFieldBinding, type FieldBinding } from './field-binding';
 import { NUMERIC_INPUT_PROPS } from './number-field';
 import type { QuantityInput } from './number-schemas';
@@ -35,6 +35,33 @@ export function QuantityField<Values extends FieldValues>({
   ...binding
 }: QuantityFieldProps<Values>) {
   const { value, setValue, frameProps } = useFieldBinding<Values, QuantityInput>(binding);
+  return (
+    <QuantityBox
+      value={value}
+      onChange={setValue}
+      frameProps={frameProps}
+      autoFocus={autoFocus}
+      onChangeText={onChangeText}
+    />
+  );
+}
+
+interface QuantityBoxProps {
+  value: QuantityInput;
+  frameProps: FieldFrameProps;
+  autoFocus?: boolean;
+  hasError?: boolean;
+  onChange(value: QuantityInput): void;
+  onChangeText?(text: string): void;
+}
+
+export function QuantityBox({
+  value,
+  frameProps,
+  onChange: setValue,
+  onChangeText,
+  ...inputProps
+}: QuantityBoxProps) {
   const { formatQuantityInput } = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const units = listCompatibleUnits(value.unit);
@@ -53,7 +80,7 @@ export function QuantityField<Values extends FieldValues>({
 
   const unitButton = (
     <TouchTarget
-      aria-label={`${binding.label} unit, ${UNIT_LABELS[value.unit]}`}
+      aria-label={`${frameProps.label} unit, ${UNIT_LABELS[value.unit]}`}
       onPress={() => setIsSheetOpen(true)}
       style={{ alignItems: 'flex-end' }}
     >
@@ -70,8 +97,8 @@ export function QuantityField<Values extends FieldValues>({
     <>
       <LabeledTextBox
         {...NUMERIC_INPUT_PROPS}
+        {...inputProps}
         frameProps={frameProps}
-        autoFocus={autoFocus}
         value={value.text}
         onChangeText={(text) => {
           onChangeText?.(text);

@@ -1,7 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   useForm,
   useWatch,
@@ -10,14 +8,14 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { stringify } from 'safe-stable-stringify';
 import * as z from 'zod/mini';
 
-import { useRuntime } from '@/context/runtime';
 import type { Command, DomainErrorCode, DomainErrorParameters, TableChange } from '@/domain';
 import { useChangeEffect } from '@/hooks/use-change-effect';
 import { useCommand, type CommandOptions } from '@/hooks/use-command';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useOrderQuestion } from '@/hooks/use-order-question';
+import { isJsonEqual } from '@/lib/json';
 import { describeError } from '@/messages/error-messages';
 import { navigateBack } from '@/navigation/actions';
 
@@ -41,9 +39,8 @@ interface CloseOptions<Input extends FieldValues> extends CommandOptions {
 export function useEditor<Input extends FieldValues, Output extends FieldValues, Shape>(
   createSchema: (numberSchemas: NumberSchemas) => z.ZodMiniType<Output, Input> & { shape: Shape },
   defaultValues: NoInfer<Input>,
+  { hasOtherChanges = false } = {},
 ) {
-  const { overlays } = useRuntime();
-  const navigation = useNavigation();
   const runCommand = useCommand();
   const askLedgerOrder = useOrderQuestion();
   const numberSchemas = useNumberSchemas();
@@ -53,7 +50,7 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
     defaultValues: defaultValues as DefaultValues<Input>,
     shouldFocusError: false,
   });
-  const isClosed = useRef(false);
+  const { isSaved, markSaved } = useDiscardGuard(form.formState.isDirty || hasOtherChanges);
 
   useWatch({ control: form.control });
   const values = form.getValues();
@@ -62,7 +59,7 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
   useChangeEffect(JSON.stringify(defaultValues), (previousText) => {
     const previous: FieldValues = JSON.parse(previousText);
     const editedEntries = Object.entries(form.getValues()).filter(
-      ([name, value]) => stringify(value) !== stringify(previous[name]),
+      ([name, value]) => !isJsonEqual(value, previous[name]),
     );
     form.reset(defaultValues);
     form.reset(
@@ -84,24 +81,13 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
     [form],
   );
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    const canLeave =
-      isClosed.current ||
-      (await overlays.showDialog({
-        title: 'Discard your changes?',
-        actions: [{ label: 'Discard', value: 'discard', variant: 'danger' }],
-        dismissLabel: 'Keep editing',
-      }));
-    if (canLeave) navigation.dispatch(data.action);
-  });
-
   /** On failure the editor stays open with its values. */
   function submitCommand<CommandInput>(
     command: Command<CommandInput>,
     input: NoInfer<CommandInput>,
     { errorFields, nextValues, navigate = navigateBack, ...options }: CloseOptions<Input> = {},
   ): TableChange | undefined {
-    if (isClosed.current) return undefined;
+    if (isSaved()) return undefined;
     return runCommand(command, input, {
       closesScreen: !nextValues,
       onError(error) {
@@ -113,7 +99,7 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
       onSuccess() {
         Keyboard.dismiss();
         if (nextValues) return form.reset(nextValues);
-        isClosed.current = true;
+        markSaved();
         navigate();
       },
       ...options,
@@ -126,7 +112,7 @@ export function useEditor<Input extends FieldValues, Output extends FieldValues,
     input: NoInfer<CommandInput>,
     options?: CloseOptions<Input>,
   ): Promise<TableChange | undefined> {
-    const orderedCommand = isClosed.current ? undefined : await askLedgerOrder(command, input);
+    const orderedCommand = isSaved() ? undefined : await askLedgerOrder(command, input);
     return orderedCommand && submitCommand(orderedCommand, input, options);
   }
 

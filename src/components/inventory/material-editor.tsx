@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import * as z from 'zod/mini';
 
+import { useRuntime } from '@/context/runtime';
 import {
   CATEGORY_UNITS,
   DEFAULT_DENSITY,
@@ -12,7 +13,6 @@ import {
 } from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useRecordId } from '@/hooks/use-record-id';
 import { useTables } from '@/hooks/use-tables';
 import { STOCK_UNITS, type StockUnit } from '@/lib/units';
 import { listOptions, MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
@@ -32,7 +32,7 @@ import {
   useEditor,
   type NumberSchemas,
 } from '../forms';
-import { Card, Disclosure, Section } from '../ui';
+import { Button, Card, Disclosure, Section } from '../ui';
 
 const UNIT_OPTIONS = listOptions<StockUnit>({ g: 'Weight', ml: 'Volume', pcs: 'Pieces' });
 
@@ -73,8 +73,8 @@ export function MaterialEditor({ material, isForPurchase, prefill }: MaterialEdi
   const tables = useTables();
   const formatter = useFormatter();
   const today = useToday();
-  const id = useRecordId(material?.id ?? prefill?.newId);
-  const openingStockId = useRecordId();
+  const { generateId } = useRuntime();
+  const [id, setId] = useState(() => material?.id ?? prefill?.newId ?? generateId());
   const category = material?.category ?? prefill?.category ?? 'wax';
   const unit = material?.unit ?? CATEGORY_UNITS[category][0];
   const { form, control, values, submitCommand } = useEditor(createSchema, {
@@ -119,39 +119,66 @@ export function MaterialEditor({ material, isForPurchase, prefill }: MaterialEdi
     if (!isUnitLocked && !(isUnitInUse && units.includes(values.unit))) applyUnit(units[0]);
   }
 
+  function saveFields(
+    { openingCost: totalCost = 0, ...fields }: z.output<ReturnType<typeof createSchema>>,
+    staysOpen = false,
+  ) {
+    const { openingQuantity: quantity } = fields;
+    const openingStock = {
+      id: generateId(),
+      quantity,
+      totalCost,
+      date: today,
+      inputUnit: values.openingQuantity.unit,
+    };
+    // The category and units carry over, since a shelf is entered one kind at a time.
+    const nextValues = {
+      ...values,
+      name: '',
+      openingCost: '',
+      supplierNote: '',
+      densityGPerMl: formatter.formatNumberInput(DEFAULT_DENSITY, 2),
+    };
+    for (const name of QUANTITY_FIELD_NAMES)
+      nextValues[name] = { text: '', unit: values[name].unit };
+    const change = submitCommand(
+      saveMaterial,
+      {
+        ...fields,
+        id,
+        packSize: fields.packSize || undefined,
+        openingStock: quantity > 0 ? openingStock : undefined,
+      },
+      {
+        message: staysOpen ? `${fields.name} saved` : 'Material saved',
+        nextValues: staysOpen ? nextValues : undefined,
+        errorFields: {
+          unit_not_allowed: 'category',
+          duplicate_name: 'name',
+          fractional_vessel: () =>
+            QUANTITY_FIELD_NAMES.find((name) => fields[name] % 1 !== 0) ?? 'category',
+        },
+      },
+    );
+    if (!change || !staysOpen) return;
+    setId(generateId());
+    setIsUnitChosen(false);
+  }
+
   return (
     <EditorScreen
+      key={id}
       title={material ? 'Edit material' : 'New material'}
       form={form}
-      onSave={({ openingQuantity: quantity, openingCost: totalCost = 0, ...fields }) =>
-        submitCommand(
-          saveMaterial,
-          {
-            ...fields,
-            id,
-            packSize: fields.packSize || undefined,
-            openingStock:
-              quantity > 0
-                ? {
-                    id: openingStockId,
-                    quantity,
-                    totalCost,
-                    date: today,
-                    inputUnit: values.openingQuantity.unit,
-                  }
-                : undefined,
-          },
-          {
-            message: 'Material saved',
-            errorFields: {
-              unit_not_allowed: 'category',
-              duplicate_name: 'name',
-              fractional_vessel: () =>
-                QUANTITY_FIELD_NAMES.find(
-                  (name) => ({ ...fields, openingQuantity: quantity })[name] % 1 !== 0,
-                ) ?? 'category',
-            },
-          },
+      onSave={saveFields}
+      secondaryButton={
+        !material &&
+        !prefill?.newId && (
+          <Button
+            label="Save and add another"
+            variant="tinted"
+            onPress={form.handleSubmit((fields) => saveFields(fields, true))}
+          />
         )
       }
     >

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { listRestockItems } from '@/domain';
 import { useTables } from '@/hooks/use-tables';
-import { filterByQuery, sortByName } from '@/lib/text-search';
-import { MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
+import { sortByName } from '@/lib/text-search';
 
 import {
   Button,
@@ -12,10 +11,11 @@ import {
   ListScreen,
   NO_MATCHES,
   Row,
-  SearchBox,
+  TextButton,
   type EmptyViewProps,
 } from '../ui';
 import { MaterialItem } from './material-item';
+import { useMaterialFilter } from './use-material-filter';
 
 const ADD_MATERIAL_ACTION = { label: 'Add material', onPress: () => router.push('/materials/new') };
 
@@ -24,28 +24,33 @@ export const NO_MATERIALS: EmptyViewProps = {
   title: 'Start by adding a material',
   message: 'Enter your wax, fragrance and jars with what you paid. Pourbook works out the rest.',
   action: ADD_MATERIAL_ACTION,
+  secondaryAction: {
+    label: 'Import from a spreadsheet',
+    onPress: () => router.push('/imports/materials'),
+  },
 };
 
 export function MaterialList({ toolbar }: { toolbar: ReactNode }) {
   const tables = useTables();
-  const [query, setQuery] = useState('');
+
   const materials = useMemo(() => sortByName(tables.materials), [tables.materials]);
   const restockCount = useMemo(() => listRestockItems(tables).length, [tables]);
-  const matches = filterByQuery(
-    materials,
-    query,
-    ({ name, category }) => `${name} ${MATERIAL_CATEGORY_LABELS[category]}`,
-  );
+  const { matches, searchBox, categoryChips } = useMaterialFilter(materials);
 
   return (
     <ListScreen
       title="Inventory"
       placement="tab"
       toolbar={toolbar}
+      headerActions={
+        materials.length > 0 && (
+          <TextButton label="Stocktake" onPress={() => router.push('/stocktake')} />
+        )
+      }
       header={
         materials.length > 0 && (
           <>
-            <SearchBox label="Search materials" query={query} onChange={setQuery} />
+            {searchBox}
             <Row>
               <Button
                 label="Add purchase"
@@ -60,6 +65,7 @@ export function MaterialList({ toolbar }: { toolbar: ReactNode }) {
                 onPress={() => router.push('/restock')}
               />
             </Row>
+            {categoryChips}
           </>
         )
       }

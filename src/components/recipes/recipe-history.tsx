@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { findCostOmissions, listRecipeBatches } from '@/domain';
+import { findCostOmissions, formatBatchNumber, listRecipeBatches } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
@@ -21,7 +21,7 @@ export function RecipeHistory({ recipeId }: { recipeId: string }) {
         renderItem={(batch) => (
           <ListItem
             key={batch.id}
-            title={joinCaption(`#${batch.batchNumber}`, formatDate(batch.pourDate))}
+            title={joinCaption(formatBatchNumber(batch), formatDate(batch.pourDate))}
             caption={joinCaption(
               formatTemperatures(batch.temperatures),
               batch.rating ? `Rated ${batch.rating} of 5` : 'Not rated',

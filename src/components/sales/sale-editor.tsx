@@ -75,7 +75,7 @@ export function SaleEditor({ sale, prefill }: SaleEditorProps) {
   const today = useToday();
   const confirmSale = useSaleSubmission();
   const [initialValues] = useState(() => {
-    const last = tables.sales.at(-1);
+    const last = tables.sales.findLast(({ origin }) => !origin);
     const blank = createBlankValues(tables, {
       id: generateId(),
       venue: last?.outletId ?? last?.channel ?? 'market',

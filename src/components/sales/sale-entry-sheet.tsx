@@ -1,4 +1,4 @@
-import { getRow, isListedBatch, listSellableBatches, type Sale } from '@/domain';
+import { formatBatchNumber, getRow, isListedBatch, listSellableBatches, type Sale } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import type { MinorUnits } from '@/lib/decimal';
@@ -34,7 +34,7 @@ export function SaleEntrySheet({
     .filter(({ batch }) => batch.recipeId === entry.recipeId && isListedBatch(batch))
     .map(({ batch, availableCount }) => ({
       value: batch.id,
-      label: `#${batch.batchNumber} · ${availableCount} left`,
+      label: `${formatBatchNumber(batch)} · ${availableCount} left`,
     }));
   const closeWithChoice = (keepsPrice: boolean) => () => {
     onChange({ keepsPrice });

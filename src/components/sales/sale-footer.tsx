@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FONT_FAMILIES, SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-formatter';
 import { listOptions, PAYMENT_LABELS } from '@/messages/labels';
-import { joinCaption } from '@/messages/phrases';
+import { describeAmounts } from '@/messages/phrases';
 
 import { ChoiceField, NUMERIC_INPUT_PROPS, useCurrencyAffix } from '../forms';
 import { ActionBar, AppText, Button, Column, Row, TextBox, TouchTarget } from '../ui';
@@ -45,11 +45,7 @@ export function SaleFooter({
     amounts &&
     amounts.paid !== amounts.candleTotal &&
     `Customer pays ${formatCurrency(amounts.paid)}`;
-  const partsText = joinCaption(
-    ...Object.entries(parts).map(
-      ([label, amount = 0]) => amount > 0 && `${formatCurrency(amount)}\u00a0${label}`,
-    ),
-  );
+  const partsText = describeAmounts(parts, formatCurrency);
 
   return (
     <ActionBar notice={error ? { accent: 'danger', message: error } : undefined}>

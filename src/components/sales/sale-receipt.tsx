@@ -79,6 +79,7 @@ export function SaleReceipt({ sale }: { sale: Sale }) {
   return (
     <ScrollScreen
       title="Sale"
+      subtitle={sale.origin && `Imported order ${sale.origin.orderId}`}
       headerActions={
         <DeleteAction
           label="Delete sale"

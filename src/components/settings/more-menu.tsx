@@ -52,6 +52,13 @@ const MENU_GROUPS = {
   ],
   'Your records': [
     {
+      title: 'Import',
+      caption: 'Spreadsheets, Etsy, Square, Shopify',
+      icon: 'download',
+      accent: 'warning',
+      href: '/imports',
+    },
+    {
       title: 'Export',
       caption: 'CSV files for a spreadsheet',
       icon: 'document-text',

@@ -4,12 +4,14 @@ import { AppText } from './app-text';
 import { Button, type LabeledAction } from './button';
 import { IconTile, type GlyphName } from './icon';
 import { Column } from './layout';
+import { TextButton } from './text-button';
 
 export interface EmptyViewProps {
   icon: GlyphName;
   title: string;
   message: string;
   action?: LabeledAction;
+  secondaryAction?: LabeledAction;
 }
 
 export const NO_MATCHES: EmptyViewProps = {
@@ -18,7 +20,7 @@ export const NO_MATCHES: EmptyViewProps = {
   message: 'Try another search or filter.',
 };
 
-export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
+export function EmptyView({ icon, title, message, action, secondaryAction }: EmptyViewProps) {
   return (
     <Column
       gap="lg"
@@ -34,6 +36,7 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
         </AppText>
       </Column>
       {action && <Button {...action} style={{ minWidth: 200 }} />}
+      {secondaryAction && <TextButton {...secondaryAction} />}
     </Column>
   );
 }

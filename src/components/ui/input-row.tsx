@@ -6,7 +6,7 @@ import { AppText } from './app-text';
 import { Column, Row } from './layout';
 
 interface InputRowProps extends PropsWithChildren {
-  title: string;
+  title?: string;
   caption?: string;
   captionColor?: ColorName;
 }
@@ -19,7 +19,7 @@ export function InputRow({ title, caption, captionColor, children }: InputRowPro
       style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingVertical: SPACING.sm }}
     >
       <Column isFlexible>
-        <AppText variant="strong">{title}</AppText>
+        {title ? <AppText variant="strong">{title}</AppText> : null}
         {caption ? (
           <AppText variant="caption" color={captionColor}>
             {caption}

@@ -9,7 +9,15 @@ export function RatioBar({ ratio }: { ratio: number }) {
   const shape = { height: SPACING.xs, borderRadius: RADII.round };
   return (
     <View aria-hidden style={[shape, { backgroundColor: colors.secondaryTint }]}>
-      <View style={[shape, { width: `${ratio * 100}%`, backgroundColor: colors.primary }]} />
+      <View
+        style={[
+          shape,
+          {
+            width: `${Math.min(Math.max(ratio || 0, 0), 1) * 100}%`,
+            backgroundColor: colors.primary,
+          },
+        ]}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 
 import { IconAction } from './icon-action';
 import { TextBox } from './text-box';
@@ -44,7 +44,7 @@ export function Stepper({ label, value, hasError, onChange }: StepperProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 130 },
+  frame: { width: SIZES.rowField },
   input: { textAlign: 'center', marginHorizontal: -SPACING.xs },
   leading: { marginLeft: -SPACING.md },
   trailing: { marginRight: -SPACING.md },

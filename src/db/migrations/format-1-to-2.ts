@@ -141,6 +141,8 @@ export function migrateFormat1To2(tables: Format1Tables) {
     recipes: tables.recipes.map(migrateFormula),
     batches: tables.batches.map(migrateBatch),
     burnTests: [],
+    imports: [],
+    productMatches: [],
     ...migrateSales(tables.sales),
     expenses: tables.expenses.map(({ recurrence, ...expense }) => expense),
     reminders: migrateReminders(tables.reminders),

@@ -4,7 +4,7 @@ import type { MinorUnits } from '@/lib/decimal';
 
 import { listBatchUses } from '../ledger/batch-cost';
 import { countSoldUnits } from '../ledger/batch-units';
-import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
+import { createBatchCounter, getProducedBatch } from '../queries/batches';
 import { isPendingCureReminder } from '../queries/cure-reminders';
 import { getDueTime, getLatestTime } from '../queries/reminders';
 import type { Batch } from '../schemas/batch';
@@ -12,11 +12,12 @@ import { DomainError } from '../schemas/errors';
 import type { BatchMovement } from '../schemas/movement';
 import {
   filterRows,
-  findRow,
   getRow,
+  indexById,
   trimOptionalText,
   updateRows,
   upsertRow,
+  upsertRows,
 } from '../schemas/rows';
 import { assertIntegerInRange } from './assertions';
 import { assertBatchStatus, assertProductionAllowed } from './batch-assertions';
@@ -32,32 +33,39 @@ interface OpeningStockInput {
 }
 
 /** Records candles made before the app was in use. No material stock changes. */
-export const saveOpeningStockBatch = defineCommand<OpeningStockInput>(
-  (tables, { id, recipeId, count, unitCost, date }, context) => {
-    const existing = findRow(tables, 'batches', id);
-    if (existing && !getProducedBatch(tables, id).isOpeningStock) assertBatchStatus(existing, []);
-    assertProductionAllowed(tables, existing, { count, date }, context);
-    assertIntegerInRange('unitCost', unitCost, RANGES.amount);
-    return upsertRow(tables, 'batches', {
-      id,
-      batchNumber: getNextBatchNumber(tables),
-      cureDays: 0,
-      unitsRemaining: 0,
-      writeOffs: [],
-      ...existing,
-      status: 'cured',
-      isOpeningStock: true,
-      recipeId: getRow(tables, 'recipes', recipeId).id,
-      plannedCount: count,
-      actualCount: count,
-      wasteG: 0,
-      pourDate: date,
-      curedDate: date,
-      unitCost,
-      totalCost: count * unitCost,
+export const saveOpeningStockBatches = defineCommand<readonly OpeningStockInput[]>(
+  (tables, inputs, context) => {
+    const takeBatchNumber = createBatchCounter(tables);
+    const batches = inputs.map(({ id, recipeId, count, unitCost, date }): Batch => {
+      const existing = indexById(tables.batches).get(id);
+      if (existing && !getProducedBatch(tables, id).isOpeningStock) assertBatchStatus(existing, []);
+      assertProductionAllowed(tables, existing, { count, date }, context);
+      assertIntegerInRange('unitCost', unitCost, RANGES.amount);
+      return {
+        id,
+        cureDays: 0,
+        unitsRemaining: 0,
+        writeOffs: [],
+        ...existing,
+        batchNumber: existing?.batchNumber ?? takeBatchNumber(),
+        status: 'cured',
+        isOpeningStock: true,
+        recipeId: getRow(tables, 'recipes', recipeId).id,
+        plannedCount: count,
+        actualCount: count,
+        wasteG: 0,
+        pourDate: date,
+        curedDate: date,
+        unitCost,
+        totalCost: count * unitCost,
+      };
     });
+    return upsertRows(tables, 'batches', batches);
   },
 );
+
+export const saveOpeningStockBatch: Command<OpeningStockInput> = (tables, input, context) =>
+  saveOpeningStockBatches(tables, [input], context);
 
 /** A sold-out batch keeps its status and gains only `curedDate`. */
 export const markBatchCured = defineCommand<{ id: string; date?: IsoDate }>(

@@ -1,3 +1,4 @@
+import { RANGES } from '@/constants/limits';
 import { shiftDate, toIsoDate, type IsoDate } from '@/lib/calendar';
 import type { Frequency } from '@/lib/recurrence';
 
@@ -26,6 +27,7 @@ import {
   upsertRow,
 } from '../schemas/rows';
 import type { RecordTables, Tables } from '../schemas/tables';
+import { assertIntegerInRange } from './assertions';
 import type { Command, CommandContext } from './command';
 
 interface SeriesInput extends ExpenseDetails {
@@ -38,6 +40,7 @@ export function normalizeExpenseDetails(
   tables: RecordTables,
   { category, amount, note, outletId }: ExpenseDetails,
 ): ExpenseDetails {
+  assertIntegerInRange('amount', amount, RANGES.positiveAmount);
   return {
     category,
     amount,

@@ -2,15 +2,16 @@ import { isMaterialReferenced } from '../queries/materials';
 import { DomainError } from '../schemas/errors';
 import { CATEGORY_UNITS, type Material, type MaterialCategory } from '../schemas/material';
 import {
+  filterRows,
   findRow,
   getRow,
-  removeRow,
   trimOptionalText,
   updateRows,
   upsertRow,
 } from '../schemas/rows';
+import type { Tables } from '../schemas/tables';
 import { assertUniqueName, assertWholeVessels } from './assertions';
-import { defineCommand, type Command } from './command';
+import { defineCommand, type Command, type CommandContext } from './command';
 import { saveOpeningStock } from './movements';
 import type { PurchaseInput } from './supplier-orders';
 
@@ -36,19 +37,16 @@ export function assertUnitAllowed(
   }
 }
 
-const saveMaterialRow = defineCommand<MaterialInput>((tables, input, context) => {
-  const existing = findRow(tables, 'materials', input.id);
-  if (existing && existing.unit !== input.unit && isMaterialReferenced(tables, input.id)) {
-    throw new DomainError('unit_locked', 'A referenced material cannot change its unit', {
-      id: input.id,
-      unit: existing.unit,
-    });
-  }
+/** Validates everything about a material but the uniqueness of its name. */
+export function createMaterialRow(
+  input: MaterialInput,
+  existing: Material | undefined,
+  context: CommandContext,
+): Material {
   assertUnitAllowed(input, input.category);
-  assertUniqueName(tables, 'materials', input);
   assertWholeVessels(input, input.reorderLevel, existing?.reorderLevel);
   assertWholeVessels(input, input.packSize, existing?.packSize);
-  return upsertRow(tables, 'materials', {
+  return {
     ...input,
     name: input.name.trim(),
     supplierNote: trimOptionalText(input.supplierNote),
@@ -61,7 +59,19 @@ const saveMaterialRow = defineCommand<MaterialInput>((tables, input, context) =>
     displayUnit: input.unit,
     archived: existing?.archived ?? false,
     createdAt: existing?.createdAt ?? context.now.toISOString(),
-  });
+  };
+}
+
+const saveMaterialRow = defineCommand<MaterialInput>((tables, input, context) => {
+  const existing = findRow(tables, 'materials', input.id);
+  if (existing && existing.unit !== input.unit && isMaterialReferenced(tables, input.id)) {
+    throw new DomainError('unit_locked', 'A referenced material cannot change its unit', {
+      id: input.id,
+      unit: existing.unit,
+    });
+  }
+  assertUniqueName(tables, 'materials', input);
+  return upsertRow(tables, 'materials', createMaterialRow(input, existing, context));
 });
 
 export const saveMaterial: Command<MaterialInput> = (
@@ -87,8 +97,17 @@ export const removeMaterial: Command<{ id: string }> = (tables, { id }) => {
       id,
     });
   }
-  return updateRows(removeRow(tables, 'materials', id), 'reminders', (reminder) => {
-    const { materialId, ...unlinked } = reminder;
-    return materialId === id ? unlinked : reminder;
-  });
+  return removeMaterialRows(tables, new Set([getRow(tables, 'materials', id).id]));
 };
+
+/** Removes materials that nothing references, and unlinks their reminders. */
+export function removeMaterialRows(tables: Tables, ids: ReadonlySet<string>): Tables {
+  return updateRows(
+    filterRows(tables, 'materials', ({ id }) => !ids.has(id)),
+    'reminders',
+    (reminder) => {
+      const { materialId = '', ...unlinked } = reminder;
+      return ids.has(materialId) ? unlinked : reminder;
+    },
+  );
+}

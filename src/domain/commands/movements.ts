@@ -11,7 +11,7 @@ import {
   type StockCorrection,
   type StockMovement,
 } from '../schemas/movement';
-import { getRow, removeRow, upsertRow } from '../schemas/rows';
+import { getRow, removeRow, upsertRow, upsertRows } from '../schemas/rows';
 import { assertInRange, assertNotFutureDate, assertWholeVessels } from './assertions';
 import { defineCommand, type Command } from './command';
 import { createPricedFields, findEditableMovement } from './movement-rows';
@@ -27,40 +27,44 @@ function getTypedQuantity(correction: StockCorrection): number {
   return correction.type === 'count' ? correction.countedQuantity : correction.quantity;
 }
 
-const saveCorrection = defineCommand<StockCorrection>((tables, correction, context) => {
-  const stored = findEditableMovement(tables, correction.id, isStockCorrection);
-  assertNotFutureDate(correction.date, stored?.date, context);
-  assertWholeVessels(
-    getRow(tables, 'materials', correction.materialId),
-    getTypedQuantity(correction),
-    stored && getTypedQuantity(stored),
-  );
-  return upsertRow(tables, 'movements', correction);
-});
+const saveCorrections = defineCommand<readonly StockCorrection[]>(
+  (tables, corrections, context) => {
+    for (const correction of corrections) {
+      const stored = findEditableMovement(tables, correction.id, isStockCorrection);
+      assertNotFutureDate(correction.date, stored?.date, context);
+      assertWholeVessels(
+        getRow(tables, 'materials', correction.materialId),
+        getTypedQuantity(correction),
+        stored && getTypedQuantity(stored),
+      );
+    }
+    return upsertRows(tables, 'movements', corrections);
+  },
+);
 
 export const saveAdjustment: Command<
   MovementInput & { quantity: number; reason: AdjustmentReason }
 > = (tables, input, context) => {
   assertInRange('quantity', Math.abs(input.quantity), RANGES.positiveQuantity);
-  return saveCorrection(
+  return saveCorrections(
     tables,
-    { ...input, type: 'adjustment', quantity: roundQuantity(input.quantity) },
+    [{ ...input, type: 'adjustment', quantity: roundQuantity(input.quantity) }],
     context,
   );
 };
 
-export const saveStockCount: Command<MovementInput & { countedQuantity: number }> = (
-  tables,
-  input,
-  context,
-) => {
-  assertInRange('countedQuantity', input.countedQuantity, RANGES.quantity);
-  return saveCorrection(
-    tables,
-    { ...input, type: 'count', countedQuantity: roundQuantity(input.countedQuantity) },
-    context,
-  );
+type CountInput = MovementInput & { countedQuantity: number };
+
+export const saveStockCounts: Command<readonly CountInput[]> = (tables, inputs, context) => {
+  const counts = inputs.map((input): StockCorrection => {
+    assertInRange('countedQuantity', input.countedQuantity, RANGES.quantity);
+    return { ...input, type: 'count', countedQuantity: roundQuantity(input.countedQuantity) };
+  });
+  return saveCorrections(tables, counts, context);
 };
+
+export const saveStockCount: Command<CountInput> = (tables, input, context) =>
+  saveStockCounts(tables, [input], context);
 
 /** A material has one opening stock, so this replaces the stored one whatever its id. */
 export const saveOpeningStock = defineCommand<PurchaseInput>((tables, input, context) => {

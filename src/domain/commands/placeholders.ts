@@ -2,7 +2,7 @@ import { RANGES } from '@/constants/limits';
 import { memoizeByIdentity } from '@/lib/memoize';
 
 import { countSoldChanges } from '../ledger/batch-units';
-import { getNextBatchNumber, getProducedBatch } from '../queries/batches';
+import { createBatchCounter, getProducedBatch } from '../queries/batches';
 import { calculateRecipeCosting } from '../queries/costing';
 import { countBatchUnits, type SaleLineInput } from '../queries/sales';
 import type { ProducedBatch } from '../schemas/batch';
@@ -17,14 +17,14 @@ import type { Command, CommandContext } from './command';
 export function createPlaceholderFactory(tables: Tables, { generateId }: CommandContext) {
   const created: ProducedBatch[] = [];
   const getCosting = memoizeByIdentity((recipe: Recipe) => calculateRecipeCosting(tables, recipe));
-  let batchNumber: number | undefined;
+  const takeBatchNumber = createBatchCounter(tables, true);
 
   function createPlaceholder(sale: Pick<Sale, 'id' | 'date'>, recipeId: string): ProducedBatch {
     const { unitCost, omissions } = getCosting(getRow(tables, 'recipes', recipeId));
-    batchNumber ??= getNextBatchNumber(tables);
+
     const batch: ProducedBatch = {
       id: generateId(),
-      batchNumber: batchNumber + created.length,
+      batchNumber: takeBatchNumber(),
       recipeId,
       status: 'sold_out',
       placeholder: { saleId: sale.id, isCostIncomplete: omissions !== undefined },
@@ -76,6 +76,7 @@ export function resizePlaceholder(
   batch: ProducedBatch,
   stored: Sale | undefined,
   sale: Sale | undefined,
+  takeBatchNumber: () => number,
 ): ProducedBatch | undefined {
   const countNetUnits = (source: Sale | undefined) =>
     (source && countSoldChanges([], [source]).get(batch.id)) ?? 0;
@@ -89,7 +90,7 @@ export function resizePlaceholder(
   const { placeholder, ...fields } = batch;
   return {
     ...fields,
-    ...(ownCount > 0 ? { placeholder } : { isOpeningStock: true }),
+    ...(ownCount > 0 ? { placeholder } : { isOpeningStock: true, batchNumber: takeBatchNumber() }),
     plannedCount: count,
     actualCount: count,
     totalCost: count * batch.unitCost,

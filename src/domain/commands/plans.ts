@@ -1,4 +1,4 @@
-import { getNextBatchNumber } from '../queries/batches';
+import { createBatchCounter } from '../queries/batches';
 import { batchSchema, type Batch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import { getRow, indexById, parseRow } from '../schemas/rows';
@@ -9,7 +9,7 @@ export type PlanInput = Pick<Batch, 'id' | 'recipeId' | 'plannedCount' | 'pourDa
 
 export const planBatches: Command<readonly PlanInput[]> = (tables, inputs) => {
   const storedBatches = indexById(tables.batches);
-  let batchNumber = getNextBatchNumber(tables);
+  const takeBatchNumber = createBatchCounter(tables);
   const plans = inputs.map((input) => {
     const stored = storedBatches.get(input.id);
     if (stored) assertBatchStatus(stored, ['planned']);
@@ -21,7 +21,7 @@ export const planBatches: Command<readonly PlanInput[]> = (tables, inputs) => {
     return parseRow(batchSchema, {
       ...stored,
       ...input,
-      batchNumber: stored?.batchNumber ?? batchNumber++,
+      batchNumber: stored?.batchNumber ?? takeBatchNumber(),
       status: 'planned',
       unitsRemaining: 0,
       writeOffs: [],

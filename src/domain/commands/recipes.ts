@@ -7,6 +7,7 @@ import { DomainError } from '../schemas/errors';
 import type { MaterialCategory } from '../schemas/material';
 import { calculateBlendTotal, recipeSchema, type Formula, type Recipe } from '../schemas/recipe';
 import {
+  filterRows,
   findRow,
   getRow,
   parseRow,
@@ -92,7 +93,11 @@ export const removeRecipe: Command<{ id: string }> = (tables, { id }) => {
   if (isRecipeReferenced(tables, id)) {
     throw new DomainError('recipe_in_use', 'Recipe is referenced by a batch', { id });
   }
-  return removeRow(tables, 'recipes', id);
+  return filterRows(
+    removeRow(tables, 'recipes', id),
+    'productMatches',
+    ({ recipeId }) => recipeId !== id,
+  );
 };
 
 interface ScentInput {

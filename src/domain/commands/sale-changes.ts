@@ -3,7 +3,7 @@ import type { MinorUnits } from '@/lib/decimal';
 import { countSoldChanges } from '../ledger/batch-units';
 import { findSaleError } from '../ledger/sale-consistency';
 import { sortInLedgerOrder } from '../ledger/stock-history';
-import { getProducedBatch } from '../queries/batches';
+import { createBatchCounter, getProducedBatch } from '../queries/batches';
 import type { SaleLineInput } from '../queries/sales';
 import type { ProducedBatch } from '../schemas/batch';
 import {
@@ -71,6 +71,7 @@ export const applySaleChanges = defineCommand<{
 
   const withPlaceholders =
     created.length === 0 ? tables : { ...tables, batches: tables.batches.concat(created) };
+  const takeBatchNumber = createBatchCounter(tables);
   const heldCounts = countSoldChanges([], storedSales);
   const resized = new Map<string, ProducedBatch | undefined>();
   for (const [batchId, change] of countSoldChanges(storedSales, sales)) {
@@ -78,7 +79,10 @@ export const applySaleChanges = defineCommand<{
     const saleId = batch.placeholder?.saleId ?? '';
     const heldCount = heldCounts.get(batchId) ?? 0;
     if (changedIds.has(saleId))
-      resized.set(batchId, resizePlaceholder(batch, storedById.get(saleId), salesById.get(saleId)));
+      resized.set(
+        batchId,
+        resizePlaceholder(batch, storedById.get(saleId), salesById.get(saleId), takeBatchNumber),
+      );
     else assertUnitsAvailable(batch, heldCount + change, heldCount);
   }
   for (const { id, date, lines } of sales) {

@@ -14,14 +14,14 @@ import type { Command, CommandContext } from './command';
 import { saveOutlet } from './outlets';
 import { applySaleChanges, type SaleDraft } from './sale-changes';
 
-export interface SaleInput extends Omit<SaleDraft, 'refunds'> {
+export interface SaleInput extends Omit<SaleDraft, 'refunds' | 'origin'> {
   /** The name of the sale's outlet, which is created when it is new. Replaces `outletId`. */
   channelLabel?: string;
   /** Prices that also become the price of their recipe. */
   keptPrices?: readonly Pick<ProductQuantity, 'recipeId' | 'unitPrice'>[];
 }
 
-/** A stored sale keeps its refunds. */
+/** A stored sale keeps its refunds and origin. */
 export const saveSale: Command<SaleInput> = (tables, input, context) => {
   let next = tables;
   let { outletId } = input;
@@ -38,8 +38,8 @@ export const saveSale: Command<SaleInput> = (tables, input, context) => {
         defaultPrice: unitPrice,
       });
   }
-  const { refunds } = findRow(tables, 'sales', input.id) ?? {};
-  return applySaleChanges(next, { drafts: [{ ...input, outletId, refunds }] }, context);
+  const { refunds, origin } = findRow(tables, 'sales', input.id) ?? {};
+  return applySaleChanges(next, { drafts: [{ ...input, outletId, refunds, origin }] }, context);
 };
 
 /** Its refunds and placeholder batches go with it. */

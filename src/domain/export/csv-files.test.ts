@@ -1,3 +1,4 @@
+import { createScreenTables } from '../../../dev/testing/screens';
 import { parse } from 'csv-parse/sync';
 
 import { ALL_TIME } from '@/lib/calendar';
@@ -122,11 +123,7 @@ test.each([JANUARY, ALL_TIME])('exported totals equal the estimate for %j', (per
 });
 
 test('every export of the sample business parses to its row count', () => {
-  const files = domain.buildCsvFiles(
-    createSampleBusiness(new Date('2027-01-25T12:00')),
-    domain.EXPORT_NAMES,
-    ALL_TIME,
-  );
+  const files = domain.buildCsvFiles(createScreenTables(false), domain.EXPORT_NAMES, ALL_TIME);
   expect(files.map(({ exportName }) => exportName)).toEqual(domain.EXPORT_NAMES);
   for (const { content, rowCount } of files)
     expect(parse(content, { columns: true, bom: true })).toHaveLength(rowCount);

@@ -19,6 +19,8 @@ import type { Reminder } from '../schemas/reminder';
 import type { RecordTables } from '../schemas/tables';
 import {
   createExpenseRecord,
+  createImportRecord,
+  createMatchRecord,
   createOutletRecord,
   createSaleLineRecords,
   createSaleTotalRecord,
@@ -53,6 +55,8 @@ export const EXPORT_NAMES = [
   'outlets',
   'expense_series',
   'reminders',
+  'imports',
+  'product_matches',
 ] as const;
 export type ExportName = (typeof EXPORT_NAMES)[number];
 
@@ -103,6 +107,10 @@ function listCsvRecords(
       );
     case 'year_summary':
       return listRecordYears(tables, period).flatMap((year) => createYearRecords(tables, year));
+    case 'imports':
+      return tables.imports.map(createImportRecord);
+    case 'product_matches':
+      return tables.productMatches.map((row) => createMatchRecord(tables, row));
     case 'outlets':
       return tables.outlets.map(createOutletRecord);
     case 'expense_series':
@@ -134,7 +142,7 @@ function listCsvRecords(
   }
 }
 
-/** Builds one file per export that has rows. Materials and recipes ignore `period`. */
+/** Builds one file per export that has rows. Records without a date ignore `period`. */
 export function buildCsvFiles(
   tables: RecordTables,
   exportNames: readonly ExportName[],

@@ -8,6 +8,7 @@ import { getSeriesStatus } from '../queries/expense-series';
 import { countPostingUnits, sumPostings } from '../reports/postings';
 import { calculateYearSummary } from '../reports/year-summary';
 import type { Expense, ExpenseSeries } from '../schemas/expense';
+import type { ImportRecord, ProductMatch } from '../schemas/import';
 import type { Outlet } from '../schemas/outlet';
 import { getRow } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
@@ -63,6 +64,30 @@ export function createSaleTotalRecord(tables: RecordTables, posting: SalePosting
     postage: createAmountCell(postage),
     cost_of_goods: createAmountCell(costOfGoodsSold),
     profit: createAmountCell(profit),
+    source: sale.origin?.source,
+    order_id: sale.origin?.orderId,
+  };
+}
+
+export function createImportRecord({ id, date, source, period }: ImportRecord) {
+  return {
+    id,
+    date: createDateCell(date),
+    source,
+    start_date: createDateCell(period?.startDate),
+    end_date: createDateCell(period?.endDate),
+  };
+}
+
+export function createMatchRecord(
+  tables: RecordTables,
+  { source, productKey, recipeId, candlesPerItem }: ProductMatch,
+) {
+  return {
+    source,
+    product: productKey,
+    recipe: recipeId && getRow(tables, 'recipes', recipeId).name,
+    candles_per_item: recipeId && candlesPerItem,
   };
 }
 

@@ -132,6 +132,7 @@ export function createMaterialRecord(material: Material) {
     density_g_per_ml: material.densityGPerMl,
     supplier_note: material.supplierNote,
     archived: material.archived,
+    pack_size: material.packSize,
   };
 }
 

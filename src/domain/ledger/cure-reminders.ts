@@ -1,7 +1,7 @@
 import { getTimePart, shiftDate, type IsoDate } from '@/lib/calendar';
 import { selectChangedItems } from '@/lib/collections';
 
-import type { Batch } from '../schemas/batch';
+import { formatBatchNumber, type Batch } from '../schemas/batch';
 import { NO_SNOOZE, reminderSchema, type Reminder } from '../schemas/reminder';
 import { getRow, indexById, mapRows, parseRow } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
@@ -10,7 +10,7 @@ import type { RecordTables } from '../schemas/tables';
 const GENERATED_TITLE_PATTERN = /#\d+ is ready$/;
 
 export function getBatchName(tables: RecordTables, batch: Batch): string {
-  return `${getRow(tables, 'recipes', batch.recipeId).name} #${batch.batchNumber}`;
+  return `${getRow(tables, 'recipes', batch.recipeId).name} ${formatBatchNumber(batch)}`;
 }
 
 export function getCureDate(batch: Pick<Batch, 'pourDate' | 'cureDays'>): IsoDate {

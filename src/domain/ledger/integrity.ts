@@ -28,6 +28,7 @@ function createReferencePredicates(tables: RecordTables): RowPredicates {
   const isBatch = createLookup(tables.batches);
   const isProducedBatch = createLookup(tables.batches.filter(isProduced));
   const isOutlet = createLookup(tables.outlets);
+  const isImport = createLookup(tables.imports);
   const isSeries = createLookup(tables.expenseSeries);
   return {
     movements: (movement) =>
@@ -43,7 +44,10 @@ function createReferencePredicates(tables: RecordTables): RowPredicates {
       );
     },
     sales: (sale) =>
-      isOutlet(sale.outletId) && sale.lines.every((line) => isProducedBatch(line.batchId)),
+      isOutlet(sale.outletId) &&
+      isImport(sale.origin?.importId) &&
+      sale.lines.every((line) => isProducedBatch(line.batchId)),
+    productMatches: (match) => isRecipe(match.recipeId),
     burnTests: (burnTest) => isProducedBatch(burnTest.batchId),
     expenses: (expense) => isSeries(expense.seriesId) && isOutlet(expense.outletId),
     expenseSeries: (series) => isOutlet(series.outletId),

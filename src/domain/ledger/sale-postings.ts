@@ -42,6 +42,14 @@ export function calculateAmountPaid(sale: SaleAmounts): MinorUnits {
   );
 }
 
+export function calculateReturnedTax(
+  refunded: MinorUnits,
+  tax: MinorUnits,
+  paid: MinorUnits,
+): MinorUnits {
+  return tax === 0 ? 0 : roundAmount(toDecimal(refunded).times(tax).div(paid));
+}
+
 /** The source of every sales figure in every report and file. */
 export function listSalePostings(sale: Sale): SalePosting[] {
   const { date, lines, fees, tax = 0, postage = 0 } = sale;
@@ -52,8 +60,7 @@ export function listSalePostings(sale: Sale): SalePosting[] {
   let [refundedTotal, returnedTax] = [0, 0];
   for (const refund of sale.refunds ?? []) {
     refundedTotal += refund.amount;
-    const refundTax =
-      tax === 0 ? 0 : roundAmount(toDecimal(refundedTotal).times(tax).div(paid)) - returnedTax;
+    const refundTax = calculateReturnedTax(refundedTotal, tax, paid) - returnedTax;
     returnedTax += refundTax;
     postings.push({
       sale,

@@ -2,14 +2,23 @@ import { countDaysBetween, type IsoDate } from '@/lib/calendar';
 import type { MinorUnits } from '@/lib/decimal';
 
 import { getCureDate } from '../ledger/cure-reminders';
-import { isProduced, type Batch, type ProducedBatch } from '../schemas/batch';
+import { isPlaceholder, isProduced, type Batch, type ProducedBatch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
 import { getRow } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
 import { findCostOmissions } from './costing';
 
-export function getNextBatchNumber(tables: RecordTables): number {
-  return tables.batches.reduce((highest, batch) => Math.max(highest, batch.batchNumber), 0) + 1;
+/** Returns a function that gives the next unused batch number, or placeholder number, at each call. */
+export function createBatchCounter(tables: RecordTables, isForPlaceholders = false): () => number {
+  let lastNumber: number | undefined;
+  return () => {
+    lastNumber ??= tables.batches.reduce(
+      (highest, batch) =>
+        isPlaceholder(batch) === isForPlaceholders ? Math.max(highest, batch.batchNumber) : highest,
+      0,
+    );
+    return ++lastNumber;
+  };
 }
 
 export function getCureProgress(batch: Batch, today: IsoDate) {

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@/lib/calendar';
 import type { MinorUnits } from '@/lib/decimal';
 import { calculateTotalValue } from '@/lib/unit-cost';
 import { roundForDisplay } from '@/lib/units';
@@ -19,16 +20,29 @@ export function listRecipesUsingMaterial(tables: RecordTables, materialId: strin
   return tables.recipes.filter((recipe) => listFormulaMaterialIds(recipe).includes(materialId));
 }
 
+export function collectReferencedMaterialIds({
+  movements,
+  recipes,
+  batches,
+}: RecordTables): Set<string> {
+  return new Set(
+    movements
+      .map(({ materialId }) => materialId)
+      .concat(
+        recipes.flatMap(listFormulaMaterialIds),
+        batches.flatMap((batch) =>
+          batch.status !== 'planned' && batch.recipeSnapshot
+            ? listSnapshotMaterialIds(batch.recipeSnapshot)
+            : [],
+        ),
+      ),
+  );
+}
+
 export function isMaterialReferenced(tables: RecordTables, materialId: string): boolean {
   return (
-    tables.movements.some((movement) => movement.materialId === materialId) ||
-    listRecipesUsingMaterial(tables, materialId).length > 0 ||
-    tables.batches.some(
-      (batch) =>
-        batch.status !== 'planned' &&
-        batch.recipeSnapshot &&
-        listSnapshotMaterialIds(batch.recipeSnapshot).includes(materialId),
-    )
+    getStockHistory(tables, materialId).length > 0 ||
+    collectReferencedMaterialIds(tables).has(materialId)
   );
 }
 
@@ -58,4 +72,11 @@ export function canBecomeOpeningStock(tables: RecordTables, { id, materialId }: 
   return (
     priced[0]?.movement.id === id && priced.every(({ movement }) => movement.type === 'purchase')
   );
+}
+
+/** Returns a material's amount and average cost at the end of `date`. */
+export function getStockLevel(tables: RecordTables, materialId: string, date: IsoDate) {
+  const { onHand = 0, avgUnitCost = 0 } =
+    getStockHistory(tables, materialId).findLast(({ movement }) => movement.date <= date) ?? {};
+  return { onHand, avgUnitCost };
 }

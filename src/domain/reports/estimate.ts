@@ -1,4 +1,5 @@
 import {
+  ALL_TIME,
   filterByPeriod,
   getMonthPeriod,
   isInPeriod,
@@ -11,7 +12,7 @@ import { roundDecimal, toDecimal, type MinorUnits } from '@/lib/decimal';
 import { getProducedBatch, hasIncompleteCost } from '../queries/batches';
 import { calculateExpenseTotal } from '../queries/expenses';
 import type { Sale } from '../schemas/sale';
-import type { RecordTables } from '../schemas/tables';
+import type { RecordTables, TableChange } from '../schemas/tables';
 import { selectPostings, sumPostings, type SalesProfit } from './postings';
 import { calculateLossTotal, listStockLosses } from './stock-losses';
 
@@ -75,4 +76,19 @@ export function findFirstProfitDate({ sales, expenses }: RecordTables): IsoDate 
   const selectEarlier = (first: IsoDate | undefined, { date }: { date: IsoDate }) =>
     first && first <= date ? first : date;
   return sales.reduce(selectEarlier, expenses.reduce(selectEarlier, undefined));
+}
+
+/** Calculates by how much a change moves each part of the all-time profit. */
+export function calculateProfitChange({ previous, next }: TableChange) {
+  const [before, after] = [
+    calculateNetProfit(previous, ALL_TIME),
+    calculateNetProfit(next, ALL_TIME),
+  ];
+  return {
+    revenue: after.revenue - before.revenue,
+    fees: after.fees - before.fees,
+    costOfGoodsSold: after.costOfGoodsSold - before.costOfGoodsSold,
+    expenses: after.expenses - before.expenses,
+    profit: after.profit - before.profit,
+  };
 }

@@ -2,9 +2,8 @@ import { ALL_TIME, type IsoDate } from '@/lib/calendar';
 import { sortByKey, sumBy } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
 
-import { getStockHistory } from '../ledger/stock-history';
 import { calculateUnitsCost } from '../queries/batches';
-import { calculateMaterialValue } from '../queries/materials';
+import { calculateMaterialValue, getStockLevel } from '../queries/materials';
 import { isProduced } from '../schemas/batch';
 import type { RecordTables } from '../schemas/tables';
 import { selectPostings } from './postings';
@@ -18,15 +17,12 @@ function summarizeLines<Line extends { value: MinorUnits }>(lines: Line[]) {
 
 function listMaterialValues(tables: RecordTables, date: IsoDate) {
   return tables.materials.flatMap((material) => {
-    const entry = getStockHistory(tables, material.id).findLast(
-      ({ movement }) => movement.date <= date,
-    );
-    if (!entry || entry.onHand <= 0) return [];
-    const { onHand, avgUnitCost } = entry;
+    const { onHand, avgUnitCost } = getStockLevel(tables, material.id, date);
+    if (onHand <= 0) return [];
     return {
       id: material.id,
       material: { ...material, onHand, avgUnitCost },
-      value: calculateMaterialValue(entry),
+      value: calculateMaterialValue({ onHand, avgUnitCost }),
     };
   });
 }

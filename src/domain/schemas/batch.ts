@@ -116,6 +116,15 @@ export function isProduced(batch: Batch): batch is ProducedBatch {
   return batch.status !== 'planned' && batch.status !== 'cancelled';
 }
 
+export function isPlaceholder(batch: Batch): boolean {
+  return batch.status !== 'planned' && batch.placeholder !== undefined;
+}
+
+/** Placeholders are numbered apart, so that they leave no gaps in the numbers of real batches. */
+export function formatBatchNumber(batch: Batch): string {
+  return `#${isPlaceholder(batch) ? 'P' : ''}${batch.batchNumber}`;
+}
+
 export function listSnapshotMaterialIds(snapshot: RecipeSnapshot): string[] {
   return listFormulaMaterialIds(snapshot).concat(
     snapshot.substitutions.map((substitution) => substitution.substituteId),

@@ -28,6 +28,8 @@ export const expenseSchema = z.object({
   id: idSchema,
   date: dateSchema,
   ...detailFields,
+  /** Negative for a month of an imported statement whose credits exceed its charges. */
+  amount: createIntegerSchema(RANGES.signedAmount),
   seriesId: z.optional(idSchema),
 });
 

@@ -1,6 +1,12 @@
 import * as z from 'zod/mini';
 
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, RANGES, type NumericRange } from '@/constants/limits';
+import {
+  MAX_ID_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  RANGES,
+  type NumericRange,
+} from '@/constants/limits';
 
 export function createNumberSchema({ min, max }: NumericRange) {
   return z.number().check(z.gte(min), z.lte(max));
@@ -14,7 +20,7 @@ export function createTextSchema(maxLength: number) {
   return z.string().check(z.minLength(1), z.maxLength(maxLength));
 }
 
-export const idSchema = createTextSchema(64);
+export const idSchema = createTextSchema(MAX_ID_LENGTH);
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const noteSchema = z.optional(z.string().check(z.maxLength(MAX_NOTE_LENGTH)));
 /** Calendar arithmetic compares dates as text, which holds only well inside four-digit years. */

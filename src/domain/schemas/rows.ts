@@ -115,3 +115,22 @@ export function replaceRows<Name extends RecordTableName>(
   );
   return updateRows(kept, tableName, (row) => replacements.get(row.id) ?? row);
 }
+
+/** Validates and upserts `rows` in linear time. */
+export function upsertRows<Name extends RecordTableName>(
+  tables: Tables,
+  tableName: Name,
+  rows: readonly RowTypes[Name][],
+): Tables {
+  if (rows.length === 0) return tables;
+  const storedRows: readonly RowTypes[Name][] = (tables as RecordTables)[tableName];
+  const pending = new Map(
+    rows.map((row) => [row.id, parseRow<RowTypes[Name]>(ROW_SCHEMAS[tableName], row)]),
+  );
+  const replaced = storedRows.map((stored) => {
+    const row = pending.get(stored.id);
+    if (row) pending.delete(row.id);
+    return row ?? stored;
+  });
+  return { ...tables, [tableName]: replaced.concat([...pending.values()]) };
+}

@@ -4,6 +4,7 @@ import { MAX_LINE_COUNT } from '@/constants/limits';
 import { sumBy } from '@/lib/collections';
 
 import { amountSchema, candleCountSchema, dateSchema, idSchema, noteSchema } from './fields';
+import { SALES_SOURCES } from './import';
 import { SALE_CHANNELS } from './outlet';
 
 export const PAYMENT_METHODS = ['cash', 'card'] as const;
@@ -26,6 +27,15 @@ const refundSchema = z.object({
     .check(z.maxLength(MAX_LINE_COUNT)),
 });
 
+const originSchema = z.object({
+  importId: idSchema,
+  source: z.enum(SALES_SOURCES),
+  orderId: idSchema,
+  paymentIds: z.optional(z.array(idSchema)),
+  /** The fees that a statement replaced. */
+  estimatedFees: z.optional(amountSchema),
+});
+
 /** Zero is stored as absent. */
 const optionalAmountSchema = z.optional(amountSchema);
 
@@ -44,6 +54,8 @@ export const saleSchema = z.object({
   isTaxIncluded: z.optional(z.boolean()),
   postage: optionalAmountSchema,
   paymentMethod: z.optional(z.enum(PAYMENT_METHODS)),
+  /** Present on an imported order. */
+  origin: z.optional(originSchema),
   /** In date order. */
   refunds: z.optional(z.array(refundSchema)),
 });

@@ -4,6 +4,7 @@ import { batchSchema, type Batch } from './batch';
 import { burnTestSchema, type BurnTest } from './burn-test';
 import type { Entitlement, Installation } from './device';
 import { expenseSchema, expenseSeriesSchema, type Expense, type ExpenseSeries } from './expense';
+import { importSchema, productMatchSchema, type ImportRecord, type ProductMatch } from './import';
 import { materialSchema, type Material } from './material';
 import {
   movementSchema,
@@ -29,6 +30,8 @@ export interface RowTypes {
   expenses: Expense;
   expenseSeries: ExpenseSeries;
   reminders: Reminder;
+  imports: ImportRecord;
+  productMatches: ProductMatch;
 }
 
 export type RecordTableName = keyof RowTypes;
@@ -67,6 +70,8 @@ export const ROW_SCHEMAS: { [Name in RecordTableName]: z.ZodMiniType<RowTypes[Na
   expenses: expenseSchema,
   expenseSeries: expenseSeriesSchema,
   reminders: reminderSchema,
+  imports: importSchema,
+  productMatches: productMatchSchema,
 };
 
 export const RECORD_TABLE_NAMES = Object.keys(ROW_SCHEMAS) as readonly RecordTableName[];
@@ -90,6 +95,8 @@ export function createEmptyTables(): Tables {
     expenses: [],
     expenseSeries: [],
     reminders: [],
+    imports: [],
+    productMatches: [],
     settings: { currencySymbol: '$', weightDisplay: 'g', defaultCureDays: 14 },
     entitlement: { isPro: false },
     installation: {},

@@ -1,0 +1,1 @@
+export { ImportList as default } from '@/components/imports/import-list';

@@ -1,0 +1,1 @@
+export { MaterialImportScreen as default } from '@/components/imports/material-import-screen';

@@ -1,0 +1,1 @@
+export { SalesImportScreen as default } from '@/components/imports/sales-import-screen';

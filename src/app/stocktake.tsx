@@ -1,0 +1,1 @@
+export { StocktakeEditor as default } from '@/components/inventory/stocktake-editor';
