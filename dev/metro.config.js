@@ -1,8 +1,8 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/metro-config.cjs');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The source is outside this project root; fast refresh needs it watched.
 config.watchFolders = [path.resolve(__dirname, '..')];
 

@@ -32,6 +32,9 @@ export function loadPreviewOptions(): PreviewOptions {
     ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
     ...Object.fromEntries(new URLSearchParams(location.search)),
   });
+  // The sample business has more recipes than the free plan holds.
+  const requestedData = new URLSearchParams(location.search).get('data');
+  if (requestedData) options.isPro = requestedData === 'sample';
   addEventListener('pagehide', () => sessionStorage.setItem(STORAGE_KEY, JSON.stringify(options)));
   return options;
 }

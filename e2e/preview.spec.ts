@@ -13,7 +13,7 @@ test('the sample business opens beside the records entered in the preview', asyn
   await assertScreenQuality(app, 'state-desktop');
   await app.tapTab('Recipes');
   await page.reload();
-  await expect(app.getItem('')).toHaveCount(4);
+  await expect(app.getItem('Amber Smoke Jar')).toBeVisible();
   await page.goto('/recipes?data=own');
   await expect(app.getItem('')).toHaveCount(1);
 });

@@ -242,3 +242,24 @@ test('What to make next plans batches, which feed the restock list', async ({ ap
   await app.page.goto('/restock');
   await expect(app.getItem('wax')).toContainText('Buy 2,000 g');
 });
+
+test('a long list scrolls to its end, and keeps its rows and position while it is covered', async ({
+  app,
+  page,
+}) => {
+  const ledger = createRecipeLedger();
+  ledger.addCandles('batch', 900, 400, '2026-12-01');
+  for (let index = 0; index < 900; index += 1)
+    ledger.addSale(`sale-${index}`, [['batch', 1, 1800]], { note: `Order ${index}.` });
+  await app.openApp('/sales', ledger.tables);
+  await app.getItem('Order 899.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(app.getItem('Order 0.')).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await app.tapItem('Order 3.');
+  await expect(app.getButton('Refund')).toBeVisible();
+  expect(await page.getByTestId('list-item').count()).toBeLessThan(60);
+  await app.tapButton('Back');
+  await expect(app.getItem('Order 3.')).toBeInViewport();
+});

@@ -1,6 +1,12 @@
 import * as domain from '@/domain';
 
-import { createJarLedger, createPouredLedger, createRecipeLedger } from '../dev/testing/ledger';
+import {
+  createJarLedger,
+  createLedger,
+  createPouredLedger,
+  createRecipeLedger,
+  DATE,
+} from '../dev/testing/ledger';
 import { expect, test } from './support/app';
 import { assertScreenQuality } from './support/screen-quality';
 
@@ -209,4 +215,34 @@ test('a plan shows both shortages, and the restock list covers them in whole pac
   await app.tapTab('Inventory');
   await app.tapButton('Restock (1)');
   await expect(app.getItem('Amber jar')).toContainText('Buy 24 pcs');
+});
+
+test('a long order opens one line at a time, and points to a collapsed line with an error', async ({
+  app,
+}) => {
+  const ledger = createLedger();
+  const lines = Array.from({ length: 12 }, (_, index) => ({
+    id: `line-${index}`,
+    materialId: `Wax ${index}`,
+    quantity: 100,
+    totalCost: 500,
+  }));
+  for (const { materialId } of lines) ledger.addMaterial(materialId);
+  ledger.runCommand(domain.saveSupplierOrder, {
+    id: 'order',
+    date: DATE,
+    shippingAndTax: 0,
+    lines,
+  });
+  await app.openApp('/movements/line-2', ledger.tables);
+  await app.fillFields({ 'Total cost': '' });
+  await app.tapButton(/^Wax 11 /);
+  await app.saveFields({ 'Total cost': '7' });
+  await expect(app.getText('Tap this line')).toBeInViewport();
+  await assertScreenQuality(app, 'state-long-order');
+  await app.tapItem('Wax 2');
+  await app.saveFields({ 'Total cost': '6' });
+  await expect
+    .poll(async () => (await app.readTable('movements')).map(({ totalCost }) => totalCost))
+    .toEqual(Array(12).fill(500).with(2, 600).with(11, 700));
 });

@@ -1,116 +1,87 @@
+import { createCatalog } from './catalog';
+import { simulateBusiness } from './simulation';
 import * as domain from '@/domain';
 import { shiftDate, toIsoDate } from '@/lib/calendar';
 
-import { createCatalogTables, SAMPLE_MATERIALS } from './catalog';
-import { createRandom } from './random';
-import { simulateBusiness } from './simulation';
-
-/** Builds a fictional year of trading that ends at `now`, with one curing and one planned batch. */
+/** Builds 15 fictional months of trading that end at `now`, with one curing and one planned batch. */
 export function createSampleBusiness(now: Date): domain.Tables {
-  const random = createRandom(2027);
-  const context = { now, generateId: random.generateId };
   const getDate = (dayOffset: number) => shiftDate(toIsoDate(now), dayOffset, 'day');
-
-  let tables = simulateBusiness(createCatalogTables(context), {
-    period: { startDate: getDate(-360), endDate: getDate(0) },
-    batchCount: 30,
-    random,
+  const catalog = createCatalog();
+  const { getTables, runCommand } = simulateBusiness({
+    catalog,
+    period: { startDate: getDate(-448), endDate: getDate(0) },
+    batchCount: 64,
+    seed: 2027,
   });
-  tables = domain.saveSupplierOrder(
-    tables,
-    {
-      id: 'last-order',
-      date: getDate(-10),
-      shippingAndTax: 1895,
-      lines: SAMPLE_MATERIALS.filter(({ id }) => id !== 'amber-jar' && id !== 'fig-oil').map(
-        ({ id, packQuantity, packCost }) => ({
-          id: `last-order-${id}`,
-          materialId: id,
-          quantity: packQuantity,
-          totalCost: packCost,
-        }),
-      ),
-    },
-    context,
-  );
-  tables = domain.planAndPourBatch(
-    tables,
-    {
-      id: 'curing-batch',
-      recipeId: 'lavender-tin',
-      plannedCount: 24,
-      pourDate: getDate(-9),
-      cureDays: 14,
-    },
-    context,
-  );
+
+  runCommand(domain.saveSupplierOrder, {
+    id: 'last-order',
+    date: getDate(-10),
+    shippingAndTax: 1895,
+    lines: catalog.materials
+      .filter(({ id }) => /wax|lavender|vanilla|tin$|cotton|label/.test(id))
+      .map(({ id, packSize, packCost }) => ({
+        id: `last-order-${id}`,
+        materialId: id,
+        quantity: packSize,
+        totalCost: packCost,
+      })),
+  });
+  runCommand(domain.planAndPourBatch, {
+    id: 'curing-batch',
+    recipeId: 'lavender-tin',
+    plannedCount: 24,
+    pourDate: getDate(-9),
+    cureDays: 14,
+  });
   for (const [index, wick] of ['CD 8', 'CD 10'].entries()) {
-    const burns = [1, 2, 3].map(
-      (number) =>
-        ({
-          date: getDate(number - 4),
-          hours: 3,
-          weightAfterG: 130 - number * (9 + 3 * index),
-          meltPool: index ? 'full' : 'partial',
-          soot: 'none',
-          scentThrow: 3 + index,
-        }) as const,
-    );
-    tables = domain.saveBurnTest(
-      tables,
-      {
-        id: `burn-test-${index}`,
-        batchId: 'curing-batch',
-        date: getDate(-3),
-        wick,
-        startWeightG: 130,
-        burns,
-        verdict: index ? 'My pick for the tins.' : undefined,
-      },
-      context,
-    );
+    runCommand(domain.saveBurnTest, {
+      id: `burn-test-${index}`,
+      batchId: 'curing-batch',
+      date: getDate(-3),
+      wick,
+      startWeightG: 130,
+      burns: [1, 2, 3].map((number) => ({
+        date: getDate(number - 4),
+        hours: 3,
+        weightAfterG: 130 - number * (9 + 3 * index),
+        meltPool: index ? ('full' as const) : ('partial' as const),
+        soot: 'none' as const,
+        scentThrow: 3 + index,
+      })),
+      verdict: index ? 'My pick for the tins.' : undefined,
+    });
   }
-  tables = domain.planBatch(
-    tables,
-    {
-      id: 'planned-batch',
-      recipeId: 'fig-jar',
-      plannedCount: 24,
-      pourDate: getDate(3),
-      cureDays: 14,
-    },
-    context,
-  );
-  tables = domain.saveReminder(
-    tables,
+  runCommand(domain.planBatch, {
+    id: 'planned-batch',
+    recipeId: 'fig-jar',
+    plannedCount: 24,
+    pourDate: getDate(3),
+    cureDays: 14,
+  });
+  runCommand(
+    domain.saveReminder,
     domain.createCureReminderInput(
-      tables,
-      domain.getRow(tables, 'batches', 'curing-batch'),
+      getTables(),
+      domain.getRow(getTables(), 'batches', 'curing-batch'),
       'cure-reminder',
     ),
-    context,
   );
-  tables = domain.saveReminder(
-    tables,
-    {
-      id: 'count-reminder',
-      title: 'Count the jars',
-      fireAt: `${getDate(2)}T17:00`,
-      repeat: 'monthly',
-      materialId: 'amber-jar',
-    },
-    context,
-  );
-  return domain.saveExpense(
-    tables,
-    {
-      id: 'shop-plan',
-      date: getDate(-340),
-      category: 'software',
-      amount: 1500,
-      note: 'Online shop plan',
-      repeat: 'monthly',
-    },
-    context,
-  );
+  runCommand(domain.saveReminder, {
+    id: 'count-reminder',
+    title: 'Count the jars',
+    fireAt: `${getDate(2)}T17:00`,
+    repeat: 'monthly',
+    materialId: 'amber-jar',
+  });
+  runCommand(domain.saveExpense, {
+    id: 'shop-plan',
+    date: getDate(-340),
+    category: 'software',
+    amount: 1500,
+    note: 'Online shop plan',
+    repeat: 'monthly',
+    outletId: 'online-shop',
+  });
+  return getTables();
 }

@@ -52,13 +52,7 @@ export {
 } from './schemas/recipe';
 export { REPEAT_VALUES, type Reminder, type Repeat } from './schemas/reminder';
 export { findRow, getRow, indexById } from './schemas/rows';
-export {
-  countReturnedUnits,
-  PAYMENT_METHODS,
-  type Refund,
-  type Sale,
-  type SaleLine,
-} from './schemas/sale';
+export { countReturnedUnits, PAYMENT_METHODS, type Refund, type Sale } from './schemas/sale';
 export { CURRENCY_SYMBOL_PATTERN, settingsSchema, type Settings } from './schemas/settings';
 export {
   BUSINESS_TABLE_NAMES,
@@ -98,6 +92,7 @@ export {
   getBatchSize,
   getCureProgress,
   getProducedBatch,
+  hasIncompleteCost,
   isListedBatch,
   isPourOrPlan,
 } from './queries/batches';

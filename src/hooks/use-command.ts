@@ -1,14 +1,13 @@
 import { use } from 'react';
 
 import { useRuntime } from '@/context/runtime';
-import { TablesOverrideContext } from '@/context/tables-override';
+import { ScreenTablesContext } from '@/context/screen-tables';
 import {
   DomainError,
   listRepricedBatches,
   revertChange,
   type Command,
   type TableChange,
-  type Tables,
 } from '@/domain';
 import { logFailure } from '@/lib/logging';
 import { describeError, SAVE_FAILURE_MESSAGE } from '@/messages/error-messages';
@@ -37,7 +36,7 @@ export function useCommand() {
   const { records, overlays } = useRuntime();
   const formatter = useFormatter();
   const { openPaywall } = usePaywall();
-  const tablesOverride = use(TablesOverrideContext);
+  const screenTables = use(ScreenTablesContext);
 
   function reportFailure(
     error: unknown,
@@ -74,28 +73,18 @@ export function useCommand() {
     input: NoInfer<Input>,
     options: CommandOptions = {},
   ): TableChange | undefined {
-    const override = options.closesScreen ? tablesOverride : undefined;
-    override?.setTables(records.getTables());
+    if (options.closesScreen) screenTables?.setState({ isFrozen: true });
     try {
       const change = records.executeCommand(command, input);
       if (!options.isSilent) reportSuccess(change, options);
       options.onSuccess?.();
       return change;
     } catch (error) {
-      override?.setTables(undefined);
+      if (options.closesScreen) screenTables?.setState({ isFrozen: false });
       reportFailure(error, options, () => runCommand(command, input, options));
       return undefined;
     }
   }
 
   return runCommand;
-}
-
-/** Returns the tables that `command` would produce; nothing without `input` or when it is refused. */
-export function useCommandPreview<Input>(
-  command: Command<Input>,
-  input: NoInfer<Input> | undefined,
-): Tables | undefined {
-  const { records } = useRuntime();
-  return input === undefined ? undefined : records.tryCommand(command, input);
 }

@@ -2,10 +2,10 @@ import { use } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/context/runtime';
-import { TablesOverrideContext } from '@/context/tables-override';
+import { ScreenTablesContext } from '@/context/screen-tables';
 import type { Tables } from '@/domain';
 
 export function useTables(): Tables {
-  const override = use(TablesOverrideContext);
-  return useStore(useRuntime().records.state, (state) => override?.getTables() ?? state.tables);
+  const { records } = useRuntime();
+  return useStore(use(ScreenTablesContext) ?? records.state, (state) => state.tables);
 }

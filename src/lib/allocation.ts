@@ -1,31 +1,55 @@
 import type { MinorUnits } from './decimal';
 
-function divideExactly(total: MinorUnits, weights: readonly (number | bigint)[]) {
-  const integerWeights = weights.map((weight) => BigInt(weight));
-  const weightTotal = integerWeights.reduce((sum, weight) => sum + weight, BigInt(0));
-  return integerWeights.map((weight, index) => {
-    const product = BigInt(total) * weight;
-    return { index, amount: Number(product / weightTotal), remainder: product % weightTotal };
-  });
+type Weights = readonly number[] | readonly bigint[];
+
+/** Returns each whole share and its remainder. BigInt is slow, so it is used only where a product could be inexact. */
+function divideExactly(
+  total: MinorUnits,
+  weights: Weights,
+): { shares: MinorUnits[]; remainders: (number | bigint)[] } {
+  let weightTotal = 0;
+  for (let index = 0; index < weights.length; index += 1) weightTotal += Number(weights[index]);
+  if (weightTotal === 0)
+    return divideExactly(
+      total,
+      weights.map(() => 1),
+    );
+  const shares: MinorUnits[] = [];
+  const remainders: (number | bigint)[] = [];
+  const bigTotal =
+    total * weightTotal > Number.MAX_SAFE_INTEGER &&
+    weights.map(BigInt).reduce((sum, weight) => sum + weight);
+  for (let index = 0; index < weights.length; index += 1) {
+    const weight = weights[index] ?? 0;
+    if (bigTotal) {
+      const product = BigInt(total) * BigInt(weight);
+      shares[index] = Number(product / bigTotal);
+      remainders[index] = product % bigTotal;
+    } else {
+      const product = total * Number(weight);
+      const remainder = product % weightTotal;
+      shares[index] = (product - remainder) / weightTotal;
+      remainders[index] = remainder;
+    }
+  }
+  return { shares, remainders };
 }
 
 /**
  * Splits a non-negative `total` in proportion to non-negative integer `weights` by largest
  * remainder. Ties go to the lower index, and all-zero weights split equally.
  */
-export function allocateAmount(
-  total: MinorUnits,
-  weights: readonly (number | bigint)[],
-): MinorUnits[] {
-  if (weights.length === 1 || total === 0) return weights.map(() => total);
-  const shares = divideExactly(
-    total,
-    weights.some((weight) => weight > 0) ? weights : weights.map(() => 1),
-  );
-  const unallocated = shares.reduce((rest, share) => rest - share.amount, total);
-  const ranked = [...shares].sort(
-    (left, right) => Number(right.remainder - left.remainder) || left.index - right.index,
-  );
-  for (const share of ranked.slice(0, unallocated)) share.amount += 1;
-  return shares.map((share) => share.amount);
+export function allocateAmount(total: MinorUnits, weights: Weights): MinorUnits[] {
+  if (weights.length <= 1 || total === 0) return weights.map(() => total);
+  const { shares, remainders } = divideExactly(total, weights);
+  let unallocated = total;
+  for (let index = 0; index < shares.length; index += 1) unallocated -= shares[index] ?? 0;
+  for (; unallocated > 0; unallocated -= 1) {
+    let largestIndex = 0;
+    for (let index = 1; index < remainders.length; index += 1)
+      if ((remainders[index] ?? 0) > (remainders[largestIndex] ?? 0)) largestIndex = index;
+    shares[largestIndex] = (shares[largestIndex] ?? 0) + 1;
+    remainders[largestIndex] = -1;
+  }
+  return shares;
 }

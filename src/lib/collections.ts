@@ -1,5 +1,7 @@
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
+  let total = 0;
+  for (let index = 0; index < items.length; index += 1) total += getValue(items[index] as Item);
+  return total;
 }
 
 /** Groups in order of first appearance; each group keeps the order of `items`. */

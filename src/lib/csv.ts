@@ -1,7 +1,10 @@
+import { memoizeByValue } from './memoize';
+
 /** A string is user text. A `literal` is a generated amount or date, which is written unchanged. */
 export type CsvCell = string | number | boolean | undefined | { literal: string };
 
 const BYTE_ORDER_MARK = '\ufeff';
+const UUID_PATTERN = /^[\da-f]{8}-[\da-f-]{27}$/;
 const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@])/;
 const CONSTANT_PATTERN = /^\s*(?:true|false|#n\/a|#[a-z_/\d]+[!?])\s*$/i;
 /** Letters that follow a digit in a time, an ordinal, an exponent or a timestamp. */
@@ -26,10 +29,8 @@ export function removeTextGuard(text: string): string {
   return text.startsWith("'") && needsTextGuard(text.slice(1)) ? text.slice(1) : text;
 }
 
-function serializeCell(cell: CsvCell): string {
-  if (cell === undefined) return '';
-  if (typeof cell === 'object') return cell.literal;
-  if (typeof cell !== 'string') return String(cell);
+function serializeText(cell: string): string {
+  if (UUID_PATTERN.test(cell)) return cell;
   const text = needsTextGuard(cell) ? `'${cell}` : cell;
   // A spreadsheet can also split at semicolons and tabs, and evaluate what follows them.
   return /[",;\t\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
@@ -37,5 +38,10 @@ function serializeCell(cell: CsvCell): string {
 
 /** Writes RFC 4180 text with a byte-order mark, without which Excel does not assume UTF-8. */
 export function serializeCsv(rows: readonly (readonly CsvCell[])[]): string {
+  const getText = memoizeByValue(serializeText);
+  function serializeCell(cell: CsvCell) {
+    if (typeof cell === 'string') return getText(cell);
+    return typeof cell === 'object' ? cell.literal : cell;
+  }
   return BYTE_ORDER_MARK + rows.map((row) => `${row.map(serializeCell).join(',')}\r\n`).join('');
 }

@@ -1,5 +1,7 @@
 import { stringify } from 'safe-stable-stringify';
 
+import { countCommonPrefix } from './collections';
+
 /** Returns `undefined`, which no JSON text encodes, when `text` is malformed. */
 export function parseJson(text: string): unknown {
   try {
@@ -10,8 +12,8 @@ export function parseJson(text: string): unknown {
 }
 
 /**
- * Returns the JSON text of `next`. When `next` only appends items to the array `previous`, as after
- * a new sale, the text of `previous` is extended instead of serializing every item again.
+ * Returns the JSON text of `next`. When an array changes only near its end, as after a new sale, the
+ * text of its unchanged items is taken from `previousText` instead of being serialized again.
  */
 export function stringifyUpdate(
   next: unknown,
@@ -20,14 +22,15 @@ export function stringifyUpdate(
 ): string {
   if (previousText === undefined) return JSON.stringify(next);
   if (next === previous) return previousText;
-  const isAppend =
-    Array.isArray(next) &&
-    Array.isArray(previous) &&
-    previous.length > 0 &&
-    next.length > previous.length &&
-    previous.every((item, index) => item === next[index]);
-  if (!isAppend) return JSON.stringify(next);
-  return `${previousText.trimEnd().slice(0, -1)},${JSON.stringify(next.slice(previous.length)).slice(1)}`;
+  if (!Array.isArray(next) || !Array.isArray(previous)) return JSON.stringify(next);
+  const prefixLength = countCommonPrefix(previous, next);
+  if (2 * prefixLength <= previous.length) return JSON.stringify(next);
+  const stringifySuffix = (items: unknown[]) =>
+    items.length > prefixLength ? `,${JSON.stringify(items.slice(prefixLength)).slice(1)}` : ']';
+  const previousSuffix = stringifySuffix(previous);
+  return previousText.endsWith(previousSuffix)
+    ? previousText.slice(0, -previousSuffix.length) + stringifySuffix(next)
+    : JSON.stringify(next);
 }
 
 /** Compares two JSON values, ignoring key order and undefined properties. */

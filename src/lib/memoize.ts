@@ -19,7 +19,8 @@ export function memoizeByValue<Argument extends string | number, Result>(
 ): (argument: Argument) => Result {
   const cache = new Map<Argument, Result>();
   return (argument) => {
-    if (!cache.has(argument)) cache.set(argument, compute(argument));
-    return cache.get(argument) as Result;
+    let result = cache.get(argument);
+    if (result === undefined) cache.set(argument, (result = compute(argument)));
+    return result;
   };
 }

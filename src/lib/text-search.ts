@@ -9,19 +9,24 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-/** Keeps the items whose text contains every word of `query`, ignoring case and accents. */
+/**
+ * Keeps the items whose text contains every word of `query`, ignoring case and accents. Text given in
+ * parts is faster where items share them.
+ */
 export function filterByQuery<Item>(
   items: readonly Item[],
   query: string,
-  getText: (item: Item) => string,
+  getText: (item: Item) => string | readonly (string | undefined)[],
 ): readonly Item[] {
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return items;
-  const isMatch = memoizeByValue((text: string) => {
-    const normalized = normalizeText(text);
-    return words.every((word) => normalized.includes(word));
-  });
-  return items.filter((item) => isMatch(getText(item)));
+  return words.reduce((matches, word) => {
+    const hasWord = memoizeByValue((text: string) => normalizeText(text).includes(word));
+    const isMatch = (text: string | undefined) => text !== undefined && hasWord(text);
+    return matches.filter((item) => {
+      const text = getText(item);
+      return typeof text === 'string' ? hasWord(text) : text.some(isMatch);
+    });
+  }, items);
 }
 
 export const sortByName = memoizeByIdentity(

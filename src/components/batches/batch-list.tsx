@@ -1,12 +1,17 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { BATCH_STATUSES, getBatchName, isListedBatch, type BatchStatus } from '@/domain';
+import {
+  BATCH_STATUSES,
+  formatBatchNumber,
+  getRow,
+  isListedBatch,
+  type BatchStatus,
+} from '@/domain';
 import { useTables } from '@/hooks/use-tables';
 import { groupByKey } from '@/lib/collections';
 import { filterByQuery } from '@/lib/text-search';
 import { BATCH_STATUS_LABELS } from '@/messages/labels';
-import { joinCaption } from '@/messages/phrases';
 
 import { AppText, FilterChips, ListScreen, NO_MATCHES, SearchBox, TouchTarget } from '../ui';
 import { BatchItem } from './batch-item';
@@ -22,7 +27,12 @@ export function BatchList() {
   const items = filterByQuery(
     status === 'all' ? batches : (batchesByStatus.get(status) ?? []),
     query,
-    (batch) => joinCaption(getBatchName(tables, batch), batch.labelCode, batch.resultNotes),
+    (batch) => [
+      getRow(tables, 'recipes', batch.recipeId).name,
+      formatBatchNumber(batch),
+      batch.labelCode,
+      batch.resultNotes,
+    ],
   );
   const statusOptions = BATCH_STATUSES.map((value) => ({
     value,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import * as z from 'zod/mini';
 
 import { SIZES } from '@/constants/theme';
@@ -9,7 +9,6 @@ import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { sumBy } from '@/lib/collections';
-import { memoizeByIdentity } from '@/lib/memoize';
 import { filterByQuery, sortByName } from '@/lib/text-search';
 import { formatCount } from '@/messages/phrases';
 
@@ -55,13 +54,8 @@ export function ExistingCandlesList() {
   const { entries } = values;
   const { isSubmitted } = form.formState;
   const recipes = sortByName(tables.recipes).filter(({ archived }) => !archived);
-  const getCosting = useMemo(
-    () => memoizeByIdentity((recipe: Recipe) => calculateRecipeCosting(tables, recipe)),
-    [tables],
-  );
-
   function readEntry(recipe: Recipe) {
-    const costing = getCosting(recipe);
+    const costing = calculateRecipeCosting(tables, recipe);
     const {
       count: countText = '',
       unitCost: costText = costing.omissions ? '' : formatAmountInput(costing.unitCost),

@@ -11,7 +11,8 @@ import {
   setRecipeArchived,
   type Batch,
 } from '@/domain';
-import { useCommand, useCommandPreview } from '@/hooks/use-command';
+import { useCommand } from '@/hooks/use-command';
+import { useCommandPreview } from '@/hooks/use-command-preview';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';

@@ -10,7 +10,7 @@ import {
   pourBatch,
   type Batch,
 } from '@/domain';
-import { useCommandPreview } from '@/hooks/use-command';
+import { useCommandPreview } from '@/hooks/use-command-preview';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLastDefined } from '@/hooks/use-last-defined';

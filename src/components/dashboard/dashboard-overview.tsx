@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { SPACING } from '@/constants/theme';
 import { calculateProfit, hasRecords } from '@/domain';
+import { useToday } from '@/hooks/use-current-time';
 import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
+import type { IsoDate } from '@/lib/calendar';
 import { ESTIMATE_DISCLAIMER } from '@/messages/labels';
 
 import { BackupNotice } from '../backup/backup-notice';
@@ -20,11 +22,26 @@ import { ShortcutRow } from './shortcut-row';
 import { StockChangeNotice } from './stock-change-notice';
 import { SummaryCard } from './summary-card';
 
+/** At launch the chart and lists are drawn after the profit figure. */
+const DashboardDetails = memo(function DashboardDetails({ endDate }: { endDate: IsoDate }) {
+  const isFigureDrawn = useDeferredValue(true, false);
+  return (
+    <>
+      <ShortcutRow />
+      <BackupNotice />
+      <NextStep />
+      {isFigureDrawn && <ProfitChart endDate={endDate} />}
+      {isFigureDrawn && <AttentionLists />}
+    </>
+  );
+});
+
 /** Memoized, because the navigator renders a route again whenever its focus changes. */
 export const DashboardOverview = memo(function DashboardOverview() {
   const tables = useTables();
   const selection = usePeriodSelection({ isCustomAllowed: tables.entitlement.isPro });
   const { choice, period } = selection;
+  const today = useToday();
   const estimate = useMemo(() => calculateProfit(tables, period), [tables, period]);
   return (
     <ScrollScreen
@@ -52,11 +69,7 @@ export const DashboardOverview = memo(function DashboardOverview() {
       {hasRecords(tables) ? (
         <>
           <EstimateNotes estimate={estimate} period={period} />
-          <ShortcutRow />
-          <BackupNotice />
-          <NextStep />
-          <ProfitChart period={period} />
-          <AttentionLists />
+          <DashboardDetails endDate={period.endDate < today ? period.endDate : today} />
         </>
       ) : (
         <>

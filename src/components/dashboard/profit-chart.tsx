@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILIES, SPACING } from '@/constants/theme';
 import { recordPress } from '@/context/last-press';
 import { calculateMonthlyProfit, findFirstProfitDate } from '@/domain';
-import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { useThemeColors } from '@/hooks/use-theme-colors';
@@ -64,12 +63,11 @@ const MonthBar = memo(function MonthBar({
   );
 });
 
-export function ProfitChart({ period }: { period: Period }) {
-  const tables = useTables();
+export function ProfitChart({ endDate }: { endDate: IsoDate }) {
+  const tables = useDeferredValue(useTables());
   const colors = useThemeColors();
   const { formatCurrency } = useFormatter();
-  const today = useToday();
-  const endDate = period.endDate < today ? period.endDate : today;
+
   const months = useMemo(() => calculateMonthlyProfit(tables, endDate), [tables, endDate]);
 
   const [selectedIndex, setSelectedIndex] = useState(MONTH_COUNT - 1);

@@ -6,7 +6,7 @@ import {
   stopExpenseSeries,
   type ExpenseSeries,
 } from '@/domain';
-import { useCommandPreview } from '@/hooks/use-command';
+import { useCommandPreview } from '@/hooks/use-command-preview';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';

@@ -10,7 +10,7 @@ import {
   type Material,
   type StockCorrection,
 } from '@/domain';
-import { useCommandPreview } from '@/hooks/use-command';
+import { useCommandPreview } from '@/hooks/use-command-preview';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';

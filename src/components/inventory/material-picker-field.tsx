@@ -42,7 +42,10 @@ export function MaterialPickerField<Values extends FieldValues>({
         .map(({ id, name, onHand, displayUnit }) => ({
           value: id,
           label: name,
-          caption: `${formatInUnit(onHand, displayUnit)} on hand`,
+          // Only the rows that the sheet shows are formatted.
+          get caption() {
+            return `${formatInUnit(onHand, displayUnit)} on hand`;
+          },
         })),
     [materials, selectedId, category, isSelectable, formatInUnit],
   );

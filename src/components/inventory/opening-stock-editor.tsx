@@ -8,7 +8,7 @@ import {
   type Material,
   type OpeningStock,
 } from '@/domain';
-import { useCommandPreview } from '@/hooks/use-command';
+import { useCommandPreview } from '@/hooks/use-command-preview';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { describeAbsorbingCounts } from '@/messages/ledger-messages';

@@ -1,3 +1,4 @@
+import { useMemo, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import * as z from 'zod/mini';
 
@@ -14,7 +15,7 @@ import {
   type Purchase,
   type SupplierOrderInput,
 } from '@/domain';
-import { useCommandPreview } from '@/hooks/use-command';
+import { useCommandPreview } from '@/hooks/use-command-preview';
 import { useToday } from '@/hooks/use-current-time';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordId } from '@/hooks/use-record-id';
@@ -27,12 +28,11 @@ import {
   DateField,
   DeleteAction,
   EditorScreen,
-  QuantityField,
   useEditor,
 } from '../forms';
-import { Banner, Button, Card, FieldRow, TextButton } from '../ui';
-import { MaterialPickerField } from './material-picker-field';
+import { Banner, Button, Card, TextButton } from '../ui';
 import { createPurchaseSchema } from './purchase-form';
+import { CollapsedPurchaseLine, PurchaseLine } from './purchase-line';
 import { PurchasePreview } from './purchase-preview';
 import { useMaterialUnit } from './use-material-unit';
 
@@ -44,6 +44,11 @@ interface PurchaseEditorProps {
   prefill?: { materialId?: string; quantity?: number };
 }
 
+/** A longer order shows the fields of one line at a time. */
+const MAX_EXPANDED_LINE_COUNT = 8;
+/** The preview of a long or stored order can replay years of stock, so it waits for a pause in typing. */
+const PREVIEW_DELAY_MS = 300;
+
 /** Creates a supplier order, or edits one as it was printed. */
 export function PurchaseEditor({
   order,
@@ -54,12 +59,12 @@ export function PurchaseEditor({
   const { generateId } = useRuntime();
   const tables = useTables();
   const formatter = useFormatter();
-  const { createInput, changeMaterial } = useMaterialUnit('stock');
+  const { createInput } = useMaterialUnit('stock');
   const today = useToday();
   const id = useRecordId(order?.id);
   const firstLineId = useRecordId();
   const { materialId = '', quantity } = prefill ?? {};
-  const focusedLineId = materialId ? firstLineId : undefined;
+  const firstBlankField = quantity === undefined ? 'quantity' : 'totalCost';
   const { form, control, schema, values, submitCommand, submitStockCommand } = useEditor(
     createPurchaseSchema,
     {
@@ -86,6 +91,10 @@ export function PurchaseEditor({
     },
   );
   const { fields, append, remove } = useFieldArray({ control, name: 'lines', keyName: 'fieldKey' });
+  const isLong = fields.length > MAX_EXPANDED_LINE_COUNT;
+  const [expandedLineId, setExpandedLineId] = useState(openedLine?.id);
+  const lineErrors = form.formState.errors.lines;
+
   const createOrderInput = (output: z.output<typeof schema>): SupplierOrderInput => ({
     ...output,
     replacedExpenseId: replacedExpense?.id,
@@ -96,7 +105,16 @@ export function PurchaseEditor({
     })),
   });
   const parsed = schema.safeParse(values).data;
-  const previewTables = useCommandPreview(saveSupplierOrder, parsed && createOrderInput(parsed));
+  const previewTables = useCommandPreview(
+    saveSupplierOrder,
+    parsed && createOrderInput(parsed),
+    isLong || order ? PREVIEW_DELAY_MS : 0,
+  );
+
+  const notice = useMemo(
+    () => describeAbsorbingCounts(tables, previewTables),
+    [tables, previewTables],
+  );
   const errorFields = {
     future_date: 'date',
     fractional_vessel: (parameters: DomainErrorParameters) =>
@@ -121,7 +139,7 @@ export function PurchaseEditor({
     <EditorScreen
       title={order ? 'Edit purchase' : 'Add purchase'}
       form={form}
-      notice={describeAbsorbingCounts(tables, previewTables)}
+      notice={notice}
       summary={{
         label: 'Total paid',
         value: parsed && formatter.formatCurrency(calculateOrderTotal(parsed)),
@@ -152,50 +170,49 @@ export function PurchaseEditor({
           message={`Saving replaces the expense of ${formatter.formatCurrency(replacedExpense.amount)}.`}
         />
       )}
-      {fields.map((field, index) => (
-        <Card key={field.fieldKey}>
-          <MaterialPickerField
-            control={control}
-            name={`lines.${index}.materialId`}
-            label="Material"
-            isForPurchase
-            isInitiallyOpen={field.materialId === ''}
-            onSelect={(selectedId) =>
-              form.setValue(
-                `lines.${index}.quantity`,
-                changeMaterial(form.getValues(`lines.${index}.quantity`), selectedId),
-              )
+      {fields.map((field, index) => {
+        const line = values.lines[index] ?? field;
+        return isLong && line.id !== expandedLineId ? (
+          <CollapsedPurchaseLine
+            key={field.fieldKey}
+            lineId={line.id}
+            materialId={line.materialId}
+            quantityText={`${line.quantity.text} ${line.quantity.unit}`}
+            costText={line.totalCost}
+            hasError={lineErrors?.[index] !== undefined}
+            onExpand={setExpandedLineId}
+          />
+        ) : (
+          <PurchaseLine
+            key={field.fieldKey}
+            form={form}
+            index={index}
+            initialFocus={
+              line.materialId === ''
+                ? 'materialId'
+                : line.id === firstLineId
+                  ? firstBlankField
+                  : undefined
             }
             onRemove={fields.length > 1 ? () => remove(index) : undefined}
-          />
-          <FieldRow>
-            <QuantityField
-              control={control}
-              name={`lines.${index}.quantity`}
-              label="Quantity"
-              autoFocus={field.id === focusedLineId}
+          >
+            <PurchasePreview
+              tables={previewTables}
+              movementId={line.id}
+              unit={line.quantity.unit}
             />
-            <AmountField
-              control={control}
-              name={`lines.${index}.totalCost`}
-              label="Total cost"
-              autoFocus={field.id === focusedLineId && quantity !== undefined}
-            />
-          </FieldRow>
-          <PurchasePreview
-            tables={previewTables}
-            movementId={field.id}
-            unit={(values.lines[index] ?? field).quantity.unit}
-          />
-        </Card>
-      ))}
+          </PurchaseLine>
+        );
+      })}
       <Button
         label="Add another item"
         icon="add"
         variant="tinted"
-        onPress={() =>
-          append({ id: generateId(), materialId: '', quantity: createInput(''), totalCost: '' })
-        }
+        onPress={() => {
+          const lineId = generateId();
+          setExpandedLineId(lineId);
+          append({ id: lineId, materialId: '', quantity: createInput(''), totalCost: '' });
+        }}
       />
       <Card>
         <AmountField

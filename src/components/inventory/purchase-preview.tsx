@@ -1,4 +1,4 @@
-import { calculatePurchaseUnitCost, findRow, type Tables } from '@/domain';
+import { calculatePurchaseUnitCost, findRow, indexById, type Tables } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { InputUnit } from '@/lib/units';
 
@@ -17,7 +17,7 @@ const BLANK_LINE = '\u00a0';
 /** Shows the effect of the purchase `movementId`. Placeholders keep the fields below it in position. */
 export function PurchasePreview({ tables, movementId, unit }: PurchasePreviewProps) {
   const { formatCurrency, formatInUnit, formatUnitCost, formatBulkCost } = useFormatter();
-  const movement = tables && findRow(tables, 'movements', movementId);
+  const movement = tables && indexById(tables.movements).get(movementId);
   const purchase = movement?.type === 'purchase' ? movement : undefined;
   const material = tables && findRow(tables, 'materials', purchase?.materialId);
   const unitCost = purchase ? calculatePurchaseUnitCost(purchase) : 0;

@@ -4,6 +4,8 @@ import { useMemo } from 'react';
 import {
   calculateProfitAfterLosses,
   getBatchName,
+  hasIncompleteCost,
+  isProduced,
   listIncompleteCostBatches,
   selectSales,
   type ProfitEstimate,
@@ -19,7 +21,10 @@ export function EstimateNotes({ estimate, period }: { estimate: ProfitEstimate; 
   const tables = useTables();
   const { formatCurrency } = useFormatter();
   const [batch, ...otherBatches] = useMemo(
-    () => listIncompleteCostBatches(tables, selectSales(tables, { period })),
+    () =>
+      tables.batches.filter(isProduced).some(hasIncompleteCost)
+        ? listIncompleteCostBatches(tables, selectSales(tables, { period }))
+        : [],
     [tables, period],
   );
   return (

@@ -5,7 +5,6 @@ import {
   calculatePriceMargin,
   calculateRecipeCosting,
   getCandleStock,
-  listRecipeSizes,
   type Recipe,
 } from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
@@ -32,10 +31,7 @@ function RecipeListItem({ recipe }: { recipe: Recipe }) {
   const { formatCurrency } = formatter;
   const { defaultPrice } = recipe;
   const { ready } = getCandleStock(tables, recipe.id, useToday());
-  const { unitCost, omissions } = useMemo(
-    () => calculateRecipeCosting(tables, recipe),
-    [tables, recipe],
-  );
+  const { unitCost, omissions } = calculateRecipeCosting(tables, recipe);
   return (
     <ListItem
       icon="book"
@@ -68,7 +64,9 @@ export function RecipeList() {
       placement="tab"
       headerActions={
         <>
-          {listRecipeSizes(tables).length > 0 && (
+          {tables.recipes.some(
+            ({ archived, fragranceLoadPct }) => !archived && fragranceLoadPct > 0,
+          ) && (
             <TextButton
               label="New scent"
               onPress={() => openLimitedEditor('recipe_limit', '/recipes/new-scent')}

@@ -17,7 +17,7 @@ import {
   useEditor,
   type NumberSchemas,
 } from '../forms';
-import { Banner, Card, CheckboxItem, FieldError, ItemGroup, Section } from '../ui';
+import { Banner, Card, CheckboxItem, ExpandableGroup, FieldError, Section } from '../ui';
 import { OilFields } from './oil-fields';
 import { createOilsSchema, EMPTY_OIL } from './recipe-form';
 
@@ -107,8 +107,9 @@ export function ScentEditor() {
         {sizes.length === 0 && (
           <Banner message="Write one scented recipe first, to copy its size." />
         )}
-        <ItemGroup>
-          {sizes.map((source) => {
+        <ExpandableGroup
+          items={sizes}
+          renderItem={(source) => {
             const index = fields.findIndex(({ sourceId }) => sourceId === source.id);
             return (
               <CheckboxItem
@@ -130,8 +131,8 @@ export function ScentEditor() {
                 }
               />
             );
-          })}
-        </ItemGroup>
+          }}
+        />
         {fields.length === 0 && sizeError !== undefined && <FieldError message={sizeError} />}
       </Section>
       {fields.length > 0 && (

@@ -1,7 +1,7 @@
 import { memo, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Dimensions, Pressable, StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { CONTENT_FRAME, RADII, SPACING } from '@/constants/theme';
 import type { Recipe } from '@/domain';
 import { useThemeColors } from '@/hooks/use-theme-colors';
 import { joinCaption } from '@/messages/phrases';
@@ -22,6 +22,13 @@ interface ProductRowProps {
 }
 
 const REPEAT_TAP_TIMEOUT_MS = 600;
+const CONTROLS_WIDTH = 182;
+
+/** Returns the window position at which a row's controls start. */
+function getControlsLeft(): number {
+  const { width } = Dimensions.get('window');
+  return (width + Math.min(width, CONTENT_FRAME.maxWidth)) / 2 - SPACING.lg - CONTROLS_WIDTH;
+}
 
 /** Its height is the same with and without the stepper, so that no row moves while selling. */
 export const ProductRow = memo(function ProductRow({
@@ -52,7 +59,14 @@ export const ProductRow = memo(function ProductRow({
       gap="xs"
       style={[styles.row, isAdded && { backgroundColor: colors.primaryTint }]}
     >
-      <TouchTarget isRepeatable onPress={addCandle} style={styles.product}>
+      <TouchTarget
+        isRepeatable
+        onPress={(event) => {
+          addCandle();
+          if (!isAdded && event?.nativeEvent.pageX > getControlsLeft()) setRepeatCount(1);
+        }}
+        style={styles.product}
+      >
         <Column isFlexible>
           <AppText variant="strong" numberOfLines={2}>
             {recipe.name}
@@ -85,7 +99,7 @@ export const ProductRow = memo(function ProductRow({
           />
         </>
       )}
-      {(!isAdded || repeatCount > 0) && (
+      {repeatCount > 0 && (
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -110,6 +124,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
   },
-  controlsCover: { position: 'absolute', top: 0, bottom: 0, right: 0, width: 182 },
+  controlsCover: { position: 'absolute', top: 0, bottom: 0, right: 0, width: CONTROLS_WIDTH },
   options: { marginLeft: -SPACING.xl, marginRight: -SPACING.xs },
 });

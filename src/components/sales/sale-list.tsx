@@ -5,11 +5,11 @@ import {
   findRow,
   getBatchName,
   getRow,
+  indexById,
   selectPostings,
   sumPostings,
   type RecordTables,
   type SaleFilter,
-  type SaleLine,
   type SalePosting,
 } from '@/domain';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -17,9 +17,10 @@ import { usePeriodSelection } from '@/hooks/use-period-selection';
 import { useTables } from '@/hooks/use-tables';
 import { formatDate } from '@/lib/calendar';
 import { sumBy } from '@/lib/collections';
+import { memoizeByValue } from '@/lib/memoize';
 import { filterByQuery } from '@/lib/text-search';
 import { CHANNEL_LABELS } from '@/messages/labels';
-import { describeVenue, formatCount, joinCaption } from '@/messages/phrases';
+import { formatCount, joinCaption } from '@/messages/phrases';
 
 import { OutletFilter } from '../outlets/outlet-filter';
 import { PeriodControl } from '../profit/period-control';
@@ -29,10 +30,22 @@ import { getPostingKey, PostingItem } from './posting-item';
 const ADD_ACTION = { label: 'New sale', onPress: () => router.push('/sales/new') };
 const PERIOD_CHOICES = ['all_time', 'this_month', 'this_year', 'custom'] as const;
 
-function getSearchText(tables: RecordTables, { sale }: SalePosting): string {
-  const getProductName = ({ batchId }: SaleLine) =>
-    getRow(tables, 'recipes', getRow(tables, 'batches', batchId).recipeId).name;
-  return `${sale.lines.map(getProductName).join(' ')} ${describeVenue(tables, sale)} ${sale.note ?? ''}`;
+function searchPostings(tables: RecordTables, postings: readonly SalePosting[], query: string) {
+  const getProductName = memoizeByValue(
+    (batchId: string) =>
+      getRow(tables, 'recipes', getRow(tables, 'batches', batchId).recipeId).name,
+  );
+  const outlets = indexById(tables.outlets);
+  return filterByQuery(postings, query, ({ sale }) => {
+    const texts = [
+      CHANNEL_LABELS[sale.channel],
+      outlets.get(sale.outletId ?? '')?.name,
+      sale.note,
+      sale.origin?.orderId,
+    ];
+    sale.lines.forEach(({ batchId }) => texts.push(getProductName(batchId)));
+    return texts;
+  });
 }
 
 export function SaleList({
@@ -57,7 +70,7 @@ export function SaleList({
     [tables, period, outletId, channel, recipeId, batchId],
   );
   const postings = useMemo(
-    () => filterByQuery(filtered, query, (posting) => getSearchText(tables, posting)),
+    () => searchPostings(tables, filtered, query),
     [tables, filtered, query],
   );
   const sections = useMemo(() => createDatedSections(postings, 'day'), [postings]);

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import type { AccentName, ColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme-colors';
@@ -15,7 +15,21 @@ export function Icon({
   color?: ColorName;
   size?: number;
 }) {
-  return <Ionicons aria-hidden name={name} size={size} color={useThemeColors()[color]} />;
+  // AppShell has loaded the font, so the library's component, which checks that per icon, is not needed.
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{
+        fontFamily: Ionicons.getFontFamily(),
+        fontSize: size,
+        color: useThemeColors()[color],
+      }}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconTile({

@@ -9,9 +9,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...props }: ColumnProps) {
-  return (
-    <View style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />
-  );
+  return <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...props} />;
 }
 
 export function Row({
@@ -20,10 +18,19 @@ export function Row({
   style,
   ...props
 }: ColumnProps & { align?: 'center' | 'flex-start' | 'stretch' }) {
-  return <Column gap={gap} style={[styles.row, { alignItems: align }, style]} {...props} />;
+  return (
+    <Column
+      gap={gap}
+      style={[styles.row, align !== 'center' && { alignItems: align }, style]}
+      {...props}
+    />
+  );
 }
 
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   flexible: { flex: 1, minWidth: 0 },
 });

@@ -22,6 +22,9 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) 
   );
 }
 
+/** Fills a phone's screen in two layout passes instead of five. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
+
 interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'CellRendererComponent'> {
   /** The list scrolls to its top when this changes. */
   scrollKey?: string;
@@ -34,6 +37,7 @@ export function RecyclingList<Item>({ scrollKey, ...props }: RecyclingListProps<
   return (
     <FlashList
       ref={listRef}
+      overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
       // The default would keep a new first row scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,12 +1,10 @@
 import { RANGES } from '@/constants/limits';
-import { memoizeByIdentity } from '@/lib/memoize';
 
 import { countSoldChanges } from '../ledger/batch-units';
 import { createBatchCounter, getProducedBatch } from '../queries/batches';
 import { calculateRecipeCosting } from '../queries/costing';
 import { countBatchUnits, type SaleLineInput } from '../queries/sales';
 import type { ProducedBatch } from '../schemas/batch';
-import type { Recipe } from '../schemas/recipe';
 import { getRow, upsertRow } from '../schemas/rows';
 import type { Sale, SaleLine } from '../schemas/sale';
 import type { RecordTables, Tables } from '../schemas/tables';
@@ -16,11 +14,14 @@ import type { Command, CommandContext } from './command';
 /** Returns a function that gives each line beyond the stock a placeholder batch, and the new batches. */
 export function createPlaceholderFactory(tables: Tables, { generateId }: CommandContext) {
   const created: ProducedBatch[] = [];
-  const getCosting = memoizeByIdentity((recipe: Recipe) => calculateRecipeCosting(tables, recipe));
+
   const takeBatchNumber = createBatchCounter(tables, true);
 
   function createPlaceholder(sale: Pick<Sale, 'id' | 'date'>, recipeId: string): ProducedBatch {
-    const { unitCost, omissions } = getCosting(getRow(tables, 'recipes', recipeId));
+    const { unitCost, omissions } = calculateRecipeCosting(
+      tables,
+      getRow(tables, 'recipes', recipeId),
+    );
 
     const batch: ProducedBatch = {
       id: generateId(),

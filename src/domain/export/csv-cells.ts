@@ -5,8 +5,17 @@ import { getBatchName } from '../ledger/cure-reminders';
 import { getRow } from '../schemas/rows';
 import type { RecordTables } from '../schemas/tables';
 
+/** `toFixed` is several times slower than this lookup. */
+const DECIMAL_TEXTS = Array.from(
+  { length: 100 },
+  (_, cents) => `.${String(cents).padStart(2, '0')}`,
+);
+
 export function createAmountCell(amount: MinorUnits | undefined): CsvCell {
-  return amount === undefined ? undefined : { literal: (amount / 100).toFixed(2) };
+  if (amount === undefined) return undefined;
+  const magnitude = amount < 0 ? -amount : amount;
+  const cents = magnitude % 100;
+  return { literal: `${amount < 0 ? '-' : ''}${(magnitude - cents) / 100}${DECIMAL_TEXTS[cents]}` };
 }
 
 /** For a generated value, such as a date, which needs no protection from a spreadsheet. */

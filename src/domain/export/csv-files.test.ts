@@ -114,10 +114,17 @@ test('the range applies to dated tables, and to a repeating reminder by its occu
 
 test.each([JANUARY, ALL_TIME])('exported totals equal the estimate for %j', (period) => {
   const tables = createSampleBusiness(new Date('2027-01-25T12:00'));
-  const sales = exportRecords(tables, 'sales', period);
+  const lines = exportRecords(tables, 'sales', period);
+  const totals = exportRecords(tables, 'sale_totals', period);
+  const refunds = totals.filter(({ type }) => type === 'refund');
   expect(domain.calculateProfit(tables, period)).toMatchObject({
-    revenue: sumMinorUnits(sales, (record) => record.qty * record.unit_price),
-    fees: sumMinorUnits(sales, (record) => record.fees),
+    revenue:
+      sumMinorUnits(lines, (record) => record.qty * record.unit_price) +
+      sumMinorUnits(totals, (record) => record.shipping_charged) +
+      sumMinorUnits(refunds, (record) => record.revenue),
+    fees:
+      sumMinorUnits(lines, (record) => record.fees) +
+      sumMinorUnits(totals, (record) => record.postage),
     expenses: sumMinorUnits(exportRecords(tables, 'expenses', period), (record) => record.amount),
   });
 });

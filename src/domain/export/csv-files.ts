@@ -98,9 +98,7 @@ function listCsvRecords(
     sortInLedgerOrder(filterByPeriod(rows, period));
   switch (exportName) {
     case 'sales':
-      return sortInLedgerOrder(selectPostings(tables, { period })).flatMap((row) =>
-        row.refund ? [] : createSaleLineRecords(tables, row),
-      );
+      return createSaleLineRecords(tables, sortInLedgerOrder(selectPostings(tables, { period })));
     case 'sale_totals':
       return sortInLedgerOrder(selectPostings(tables, { period })).map((row) =>
         createSaleTotalRecord(tables, row),

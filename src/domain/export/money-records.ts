@@ -1,6 +1,8 @@
 // Each function maps a row to records whose keys, in order, are the CSV header.
 import { allocateAmount } from '@/lib/allocation';
+import type { CsvCell } from '@/lib/csv';
 import type { MinorUnits } from '@/lib/decimal';
+import { memoizeByValue } from '@/lib/memoize';
 
 import { getBatchName } from '../ledger/cure-reminders';
 import { calculateRevenue, splitPosting, type SalePosting } from '../ledger/sale-postings';
@@ -11,32 +13,44 @@ import type { Expense, ExpenseSeries } from '../schemas/expense';
 import type { ImportRecord, ProductMatch } from '../schemas/import';
 import type { Outlet } from '../schemas/outlet';
 import { getRow } from '../schemas/rows';
+import type { SaleLine } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
 import { createAmountCell, createDateCell, findOutletName } from './csv-cells';
 
 /** `unit_price` is after discount and included tax. A line that does not divide into cents takes two records. */
-export function createSaleLineRecords(tables: RecordTables, posting: SalePosting) {
-  const rows = splitPosting(posting).flatMap(({ lines: [line], revenue }) => {
-    if (!line) return [];
-    const { batchId, qty } = line;
-    const [unitPrice, higherCount] = [Math.floor(revenue / qty), revenue % qty];
-    const lower = { batchId, qty: qty - higherCount, unitPrice };
-    return higherCount === 0
-      ? lower
-      : [{ batchId, qty: higherCount, unitPrice: unitPrice + 1 }, lower];
-  });
-  const fees = allocateAmount(
-    posting.fees,
-    rows.map(({ qty, unitPrice }) => qty * unitPrice),
+export function createSaleLineRecords(tables: RecordTables, postings: readonly SalePosting[]) {
+  const getName = memoizeByValue((id: string) =>
+    getBatchName(tables, getRow(tables, 'batches', id)),
   );
-  return rows.map(({ batchId, qty, unitPrice }, index) => ({
-    date: createDateCell(posting.date),
-    channel: posting.sale.channel,
-    batch: getBatchName(tables, getRow(tables, 'batches', batchId)),
-    qty,
-    unit_price: createAmountCell(unitPrice),
-    fees: createAmountCell(fees[index]),
-  }));
+  const records: Record<string, CsvCell>[] = [];
+  for (const posting of postings) {
+    if (posting.refund) continue;
+    const rows: Omit<SaleLine, 'id'>[] = [];
+    // The fees are split over the rows below, not over the parts.
+    splitPosting({ ...posting, fees: 0 }).forEach(({ lines, revenue }) => {
+      if (!lines[0]) return;
+      const { batchId, qty } = lines[0];
+      const unitPrice = Math.floor(revenue / qty);
+      const higherCount = revenue % qty;
+      if (higherCount > 0) rows.push({ batchId, qty: higherCount, unitPrice: unitPrice + 1 });
+      rows.push({ batchId, qty: qty - higherCount, unitPrice });
+    });
+    const fees = allocateAmount(
+      posting.fees,
+      rows.map(({ qty, unitPrice }) => qty * unitPrice),
+    );
+    rows.forEach(({ batchId, qty, unitPrice }, index) =>
+      records.push({
+        date: createDateCell(posting.date),
+        channel: posting.sale.channel,
+        batch: getName(batchId),
+        qty,
+        unit_price: createAmountCell(unitPrice),
+        fees: createAmountCell(fees[index]),
+      }),
+    );
+  }
+  return records;
 }
 
 export function createSaleTotalRecord(tables: RecordTables, posting: SalePosting) {

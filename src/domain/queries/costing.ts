@@ -75,8 +75,22 @@ export function priceNeeds(
   return { totalCost, lines, omissions };
 }
 
+const costingCache = new WeakMap<
+  Formula,
+  Pick<RecordTables, 'materials' | 'movements'> & { costing: ReturnType<typeof priceCandle> }
+>();
+
 /** Prices one candle from unrounded amounts at today's averages. */
 export function calculateRecipeCosting(tables: RecordTables, recipe: Formula) {
+  const { materials, movements } = tables;
+  const cached = costingCache.get(recipe);
+  if (cached?.materials === materials && cached.movements === movements) return cached.costing;
+  const costing = priceCandle(tables, recipe);
+  costingCache.set(recipe, { materials, movements, costing });
+  return costing;
+}
+
+function priceCandle(tables: RecordTables, recipe: Formula) {
   const densities = listDensities(tables, listFormulaMaterialIds(recipe));
   const { totalCost, ...costing } = priceNeeds(
     tables,

@@ -9,56 +9,69 @@ import { isProduced, type Batch } from '../schemas/batch';
 import { indexById } from '../schemas/rows';
 import type { Sale } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
-import { countPostingUnits, selectPostings, sumPostings } from './postings';
+import {
+  addPosting,
+  countPostingUnits,
+  createSalesTotals,
+  selectPostings,
+  sumPostings,
+  visitPostings,
+  type SalesTotals,
+} from './postings';
 
-function calculateBreakdown<Key>(
+/** Sums the postings of `period` per key. With `isByLine`, each is first split into its lines' parts. */
+function sumByKey<Key>(
   tables: RecordTables,
-  postings: readonly SalePosting[],
+  period: Period,
   getKey: (posting: SalePosting) => Key,
+  isByLine = false,
 ) {
-  const groups = Array.from(groupByKey(postings, getKey), ([key, group]) => ({
-    key,
-    unitCount: countPostingUnits(group),
-    ...sumPostings(tables, group),
-  }));
-  return sortByKey(groups, ({ profit }) => -profit);
+  const groups = new Map<Key, SalesTotals & { key: Key }>();
+  const batches = indexById(tables.batches);
+  function addToGroup(posting: SalePosting) {
+    const key = getKey(posting);
+    let totals = groups.get(key);
+    if (!totals) groups.set(key, (totals = { ...createSalesTotals(), key }));
+    addPosting(totals, posting, batches);
+  }
+  visitPostings(
+    tables.sales,
+    period,
+    isByLine ? (posting) => splitPosting(posting).forEach(addToGroup) : addToGroup,
+  );
+  return groups;
 }
 
 /** The key of shipping, tips and other amounts is the empty string. */
 export function calculateProfitByRecipe(tables: RecordTables, period: Period) {
   const batches = indexById(tables.batches);
-  return calculateBreakdown(
+  const groups = sumByKey(
     tables,
-    selectPostings(tables, { period }).flatMap(splitPosting),
+    period,
     ({ lines }) => batches.get(lines[0]?.batchId ?? '')?.recipeId ?? '',
+    true,
   );
+  return sortByKey(groups.values(), ({ profit }) => -profit);
 }
 
 export function calculateProfitByChannel(tables: RecordTables, period: Period) {
-  return calculateBreakdown(tables, selectPostings(tables, { period }), ({ sale }) => sale.channel);
+  return sortByKey(
+    sumByKey(tables, period, ({ sale }) => sale.channel).values(),
+    ({ profit }) => -profit,
+  );
 }
 
 /** `netProfit` is `profit` less the expenses that name the outlet. The key of other sales is the empty string. */
 export function calculateProfitByOutlet(tables: RecordTables, period: Period) {
-  const postings = groupByKey(
-    selectPostings(tables, { period }),
-    ({ sale }) => sale.outletId ?? '',
-  );
+  const outletSales = sumByKey(tables, period, ({ sale }) => sale.outletId ?? '');
   const outletExpenses = groupByKey(
     filterByPeriod(tables.expenses, period).filter(({ outletId }) => outletId),
     ({ outletId = '' }) => outletId,
   );
-  const groups = Array.from(new Set([...postings.keys(), ...outletExpenses.keys()]), (key) => {
-    const group = postings.get(key) ?? [];
-    const totals = sumPostings(tables, group);
+  const groups = Array.from(new Set([...outletSales.keys(), ...outletExpenses.keys()]), (key) => {
+    const totals = outletSales.get(key) ?? createSalesTotals();
     const expenses = calculateExpenseTotal(outletExpenses.get(key) ?? []);
-    return {
-      key,
-      unitCount: countPostingUnits(group),
-      ...totals,
-      expenses,
-      netProfit: totals.profit - expenses,
-    };
+    return { ...totals, key, expenses, netProfit: totals.profit - expenses };
   });
   return sortByKey(groups, ({ netProfit }) => -netProfit);
 }

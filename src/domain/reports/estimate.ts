@@ -2,7 +2,6 @@ import {
   ALL_TIME,
   filterByPeriod,
   getMonthPeriod,
-  isInPeriod,
   shiftDate,
   type IsoDate,
   type Period,
@@ -50,15 +49,22 @@ export function calculateMarginPercent({
   return revenue <= 0 ? undefined : roundDecimal(toDecimal(profit).times(100).div(revenue), 0);
 }
 
+/** Drops the sales and expenses that cannot count in `period`, ahead of several queries within it. */
+export function narrowToPeriod(tables: RecordTables, { startDate, endDate }: Period): RecordTables {
+  const isRelevant = (row: Pick<Sale, 'date' | 'refunds'>) =>
+    row.date <= endDate && (row.date >= startDate || row.refunds !== undefined);
+  return {
+    ...tables,
+    sales: tables.sales.filter(isRelevant),
+    expenses: tables.expenses.filter(isRelevant),
+  };
+}
+
 /** Returns the 12 calendar months that end with the month of `endDate`, oldest first. */
 export function calculateMonthlyProfit(tables: RecordTables, endDate: IsoDate) {
   const getMonth = (index: number) => getMonthPeriod(shiftDate(endDate, index - 11, 'month'));
   const range = { startDate: getMonth(0).startDate, endDate: getMonth(11).endDate };
-  const narrowed = {
-    ...tables,
-    sales: tables.sales.filter((sale) => sale.refunds ?? isInPeriod(sale.date, range)),
-    expenses: filterByPeriod(tables.expenses, range),
-  };
+  const narrowed = narrowToPeriod(tables, range);
   return Array.from({ length: 12 }, (_, index) => {
     const period = getMonth(index);
     return { period, profit: calculateNetProfit(narrowed, period).profit };

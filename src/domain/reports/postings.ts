@@ -1,12 +1,11 @@
-import { ALL_TIME, isInPeriod, type Period } from '@/lib/calendar';
+import { ALL_TIME, filterByPeriod, type Period } from '@/lib/calendar';
 import { sumBy } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
-import { memoizeByIdentity } from '@/lib/memoize';
 
 import { listSalePostings, splitPosting, type SalePosting } from '../ledger/sale-postings';
-import { isProduced, type Batch } from '../schemas/batch';
+import type { Batch } from '../schemas/batch';
 import type { SaleChannel } from '../schemas/outlet';
-import { getRow } from '../schemas/rows';
+import { indexById } from '../schemas/rows';
 import type { Sale, SaleLine } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
 
@@ -29,27 +28,39 @@ export interface SalesProfit {
   profit: MinorUnits;
 }
 
+/** Visits each posting in `period`, in entry order, without holding them all in memory. */
+export function visitPostings(
+  sales: readonly Sale[],
+  { startDate, endDate }: Period,
+  visitPosting: (posting: SalePosting) => void,
+): void {
+  sales.forEach((sale) => {
+    if (sale.date > endDate) return;
+    if (sale.refunds)
+      filterByPeriod(listSalePostings(sale), { startDate, endDate }).forEach(visitPosting);
+    else if (sale.date >= startDate) listSalePostings(sale).forEach(visitPosting);
+  });
+}
+
 /** With `recipeId` or `batchId`, only the matching lines' parts of each posting are returned. */
 export function selectPostings(
   tables: RecordTables,
   { period = ALL_TIME, channel, outletId, recipeId, batchId }: SaleFilter,
 ): SalePosting[] {
-  const isMatch = (line: SaleLine) =>
-    batchId
-      ? line.batchId === batchId
-      : getRow(tables, 'batches', line.batchId).recipeId === recipeId;
   const isByLine = Boolean(recipeId ?? batchId);
+  const batches = isByLine
+    ? tables.batches.filter((batch) =>
+        batchId ? batch.id === batchId : batch.recipeId === recipeId,
+      )
+    : [];
+  const batchIds = new Set(batches.map(({ id }) => id));
+  const isMatch = (line: SaleLine) => batchIds.has(line.batchId);
+  let { sales } = tables;
+  if (channel) sales = sales.filter((sale) => sale.channel === channel);
+  if (outletId !== undefined) sales = sales.filter((sale) => (sale.outletId ?? '') === outletId);
+  if (isByLine) sales = sales.filter((sale) => sale.lines.some(isMatch));
   const postings: SalePosting[] = [];
-  for (const sale of tables.sales) {
-    const isExcluded =
-      (!sale.refunds && !isInPeriod(sale.date, period)) ||
-      (channel && sale.channel !== channel) ||
-      (outletId !== undefined && (sale.outletId ?? '') !== outletId) ||
-      (isByLine && !sale.lines.some(isMatch));
-    if (isExcluded) continue;
-    for (const posting of listSalePostings(sale))
-      if (isInPeriod(posting.date, period)) postings.push(posting);
-  }
+  visitPostings(sales, period, (posting) => postings.push(posting));
   return isByLine
     ? postings.flatMap(splitPosting).filter(({ lines }) => lines.some(isMatch))
     : postings;
@@ -59,27 +70,41 @@ export function selectSales(tables: RecordTables, filter: SaleFilter): Sale[] {
   return [...new Set(selectPostings(tables, filter).map(({ sale }) => sale))];
 }
 
-/** Calculates revenue − fees − cost of goods sold. */
-export function sumPostings(tables: RecordTables, postings: readonly SalePosting[]): SalesProfit {
-  let [revenue, tax, fees, costOfGoodsSold] = [0, 0, 0, 0];
-  const unitCosts = indexUnitCosts(tables.batches);
-  for (const posting of postings) {
-    revenue += posting.revenue;
-    tax += posting.tax;
-    fees += posting.fees + posting.postage;
-    for (const { batchId, qty } of posting.lines)
-      costOfGoodsSold += qty * (unitCosts.get(batchId) ?? 0);
-  }
-  return { revenue, tax, fees, costOfGoodsSold, profit: revenue - fees - costOfGoodsSold };
+export type SalesTotals = SalesProfit & { unitCount: number };
+
+export function createSalesTotals(): SalesTotals {
+  return { revenue: 0, tax: 0, fees: 0, costOfGoodsSold: 0, profit: 0, unitCount: 0 };
 }
 
-const indexUnitCosts = memoizeByIdentity(
-  (batches: readonly Batch[]) =>
-    new Map(batches.filter(isProduced).map(({ id, unitCost }) => [id, unitCost])),
-);
+/** Adds a posting to `totals`, whose profit is revenue − fees − cost of goods sold. */
+export function addPosting(
+  totals: SalesTotals,
+  posting: SalePosting,
+  batches: ReadonlyMap<string, Batch>,
+): void {
+  const { lines } = posting;
+  for (let index = 0, line = lines[0]; line; line = lines[++index]) {
+    const batch = batches.get(line.batchId);
+    if (batch && batch.status !== 'planned')
+      totals.costOfGoodsSold += line.qty * (batch.unitCost ?? 0);
+    totals.unitCount += line.qty;
+  }
+  totals.revenue += posting.revenue;
+  totals.tax += posting.tax;
+  totals.fees += posting.fees + posting.postage;
+  totals.profit = totals.revenue - totals.fees - totals.costOfGoodsSold;
+}
+
+export function sumPostings(tables: RecordTables, postings: readonly SalePosting[]): SalesProfit {
+  const [totals, batches] = [createSalesTotals(), indexById(tables.batches)];
+  postings.forEach((posting) => addPosting(totals, posting, batches));
+  const { unitCount: _unitCount, ...profit } = totals;
+  return profit;
+}
 
 export function countPostingUnits(postings: readonly SalePosting[]): number {
-  return sumBy(postings, ({ lines }) => sumBy(lines, ({ qty }) => qty));
+  const getQuantity = (line: SaleLine) => line.qty;
+  return sumBy(postings, ({ lines }) => sumBy(lines, getQuantity));
 }
 
 export function calculateSalesProfit(tables: RecordTables, sales: readonly Sale[]): SalesProfit {

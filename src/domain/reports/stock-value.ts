@@ -1,12 +1,14 @@
 import { ALL_TIME, type IsoDate } from '@/lib/calendar';
 import { sortByKey, sumBy } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
+import { memoizeByIdentity, memoizeByValue } from '@/lib/memoize';
 
+import { listSalePostings } from '../ledger/sale-postings';
 import { calculateUnitsCost } from '../queries/batches';
 import { calculateMaterialValue, getStockLevel } from '../queries/materials';
 import { isProduced } from '../schemas/batch';
+import type { SaleLine } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
-import { selectPostings } from './postings';
 
 function summarizeLines<Line extends { value: MinorUnits }>(lines: Line[]) {
   return {
@@ -29,10 +31,15 @@ function listMaterialValues(tables: RecordTables, date: IsoDate) {
 
 function listCandleValues(tables: RecordTables, date: IsoDate) {
   const laterSoldCounts = new Map<string, number>();
-  for (const posting of selectPostings(tables, { period: { ...ALL_TIME, startDate: date } })) {
-    for (const { batchId, qty } of posting.date > date ? posting.lines : [])
-      laterSoldCounts.set(batchId, (laterSoldCounts.get(batchId) ?? 0) + qty);
-  }
+  const addLine = ({ batchId, qty }: SaleLine) =>
+    laterSoldCounts.set(batchId, (laterSoldCounts.get(batchId) ?? 0) + qty);
+  tables.sales.forEach((sale) => {
+    if (sale.refunds)
+      listSalePostings(sale).forEach(
+        (posting) => posting.date > date && posting.lines.forEach(addLine),
+      );
+    else if (sale.date > date) sale.lines.forEach(addLine);
+  });
   return tables.batches.filter(isProduced).flatMap((batch) => {
     const unitsRemaining =
       batch.unitsRemaining +
@@ -58,7 +65,14 @@ export function calculateStockValue(tables: RecordTables, date: IsoDate = ALL_TI
   };
 }
 
-export function calculateStockTotal(tables: RecordTables, date?: IsoDate): MinorUnits {
-  const { materials, candles } = calculateStockValue(tables, date);
-  return materials.total + candles.total;
+/** Cached, because one year's end is the next year's start. */
+const getTotalCalculator = memoizeByIdentity((tables: RecordTables) =>
+  memoizeByValue((date: IsoDate) => {
+    const { materials, candles } = calculateStockValue(tables, date);
+    return materials.total + candles.total;
+  }),
+);
+
+export function calculateStockTotal(tables: RecordTables, date = ALL_TIME.endDate): MinorUnits {
+  return getTotalCalculator(tables)(date);
 }

@@ -16,7 +16,7 @@ import { calculateCategoryTotals } from '../queries/expenses';
 import { calculateMaterialValue } from '../queries/materials';
 import { isProduced } from '../schemas/batch';
 import type { RecordTables } from '../schemas/tables';
-import { calculateMonthlyProfit, calculateProfit } from './estimate';
+import { calculateMonthlyProfit, calculateProfit, narrowToPeriod } from './estimate';
 import { selectPostings } from './postings';
 import { calculateLossTotal, listStockLosses } from './stock-losses';
 import { calculateStockTotal } from './stock-value';
@@ -24,8 +24,11 @@ import { calculateStockTotal } from './stock-value';
 /** Lists the years that have a sale, refund, expense, pour, write-off or stock movement in `period`, newest first. */
 export function listRecordYears(tables: RecordTables, period = ALL_TIME): number[] {
   const years = new Set<string>();
-  const addYear = ({ date }: { date: IsoDate }) =>
-    isInPeriod(date, period) && years.add(date.slice(0, 4));
+  let lastDate = '';
+  function addYear({ date }: { date: IsoDate }) {
+    if (date !== lastDate && isInPeriod(date, period)) years.add(date.slice(0, 4));
+    lastDate = date;
+  }
   for (const rows of [tables.sales, tables.expenses, tables.movements]) rows.forEach(addYear);
   for (const sale of tables.sales) sale.refunds?.forEach(addYear);
   for (const batch of tables.batches.filter(isProduced))
@@ -69,7 +72,8 @@ function calculateOpeningValue(tables: RecordTables, period: Period): MinorUnits
 
 export function calculateYearSummary(tables: RecordTables, year: number) {
   const period = getPresetPeriod('this_year', `${year}-01-01`);
-  const estimate = calculateProfit(tables, period);
+  const narrowed = narrowToPeriod(tables, period);
+  const estimate = calculateProfit(narrowed, period);
   const startValue = calculateStockTotal(tables, `${year - 1}-12-31`);
   const endValue = calculateStockTotal(tables, period.endDate);
   const openingValue = calculateOpeningValue(tables, period);
@@ -81,8 +85,8 @@ export function calculateYearSummary(tables: RecordTables, year: number) {
   return {
     period,
     ...estimate,
-    ...summarizeIncome(selectPostings(tables, { period })),
-    expensesByCategory: calculateCategoryTotals(filterByPeriod(tables.expenses, period)),
+    ...summarizeIncome(selectPostings(narrowed, { period })),
+    expensesByCategory: calculateCategoryTotals(narrowed.expenses),
     lossesByReason: Array.from(
       groupByKey(listStockLosses(tables, period), ({ reason }) => reason),
       ([reason, losses]) => ({
@@ -90,7 +94,7 @@ export function calculateYearSummary(tables: RecordTables, year: number) {
         amount: calculateLossTotal(losses),
       }),
     ),
-    months: calculateMonthlyProfit(tables, period.endDate),
+    months: calculateMonthlyProfit(narrowed, period.endDate),
     stock: { startValue, openingValue, purchases, other: endValue - expectedValue, endValue },
   };
 }

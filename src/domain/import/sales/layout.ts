@@ -1,3 +1,4 @@
+import { MAX_LINE_COUNT } from '@/constants/limits';
 import { allocateAmount } from '@/lib/allocation';
 import { sumBy } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
@@ -16,6 +17,7 @@ export function allocateDiscount(
   items: readonly Omit<SourceItem, 'discount'>[],
   discount: MinorUnits,
 ): SourceItem[] {
+  if (items.length > MAX_LINE_COUNT) throw new RowError('too_large');
   if (discount > sumBy(items, ({ total }) => total)) throw new RowError('totals_mismatch');
   const shares = allocateAmount(
     discount,
