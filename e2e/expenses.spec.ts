@@ -56,10 +56,10 @@ test('expenses are filtered, searched, duplicated without their repeat, and dele
   await app.tapItem('Booth fee');
   await app.tapButton('Duplicate');
   await app.expectText('Add expense');
-  await app.saveFields();
+  await app.saveFields({ 'Note (optional)': 'Winter fair, day two' });
   await expect(app.getItem('2 expenses')).toContainText('$80.00');
-  expect((await app.readTable('expenses'))[2]).not.toHaveProperty('recurrence');
-  await app.tapItem('Booth fee');
+  expect((await app.readTable('expenses'))[2]).not.toHaveProperty('seriesId');
+  await app.tapItem('day two');
   await app.tapButton('Delete expense');
   await expect(app.getItem('1 expense')).toContainText('$40.00');
   await app.tapButton('Undo');

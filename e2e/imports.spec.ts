@@ -93,10 +93,12 @@ test.describe('at 320 wide in dark', () => {
     await assertScreenQuality(app, 'state-import-question');
     await app.tapButton('Day first');
     await app.tapItem('winter');
+    await assertScreenQuality(app, 'state-import-recipes');
     await app.selectOption('Lavender Tin');
     await app.getButton(/^One more, The winter/).dblclick();
     await assertScreenQuality(app, 'state-import-matching');
     await app.tapButton('Continue');
+    await assertScreenQuality(app, 'state-import-unmatched');
     await app.tapButton('These aren’t candles');
     await expect(app.getFigure()).toHaveText('+$38.00');
     await app.selectChoice('Back in stock');

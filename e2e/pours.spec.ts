@@ -162,3 +162,11 @@ test('burn tests are recorded burn by burn and compared on the recipe', async ({
   await page.getByTestId('burn-test-column').last().scrollIntoViewIfNeeded();
   await assertScreenQuality(app, 'state-burn-comparison');
 });
+
+test('a batch past its cure date is ready on the dashboard, as in Inventory', async ({ app }) => {
+  const ledger = createRecipeLedger();
+  ledger.pourBatch('batch', 6, { pourDate: '2026-12-01' });
+  await app.openApp('/', ledger.tables);
+  await expect(app.getItem('Lavender Tin', app.getSection('Ready'))).toBeVisible();
+  await expect(app.getSection('Curing')).toHaveCount(0);
+});

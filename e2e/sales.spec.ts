@@ -88,6 +88,7 @@ test('a marketplace order takes its fees from the outlet, with shipping and post
   await app.tapButton('Done');
   await app.saveFields();
   await app.expectText('Fees above the amount paid?');
+  await assertScreenQuality(app, 'state-high-fees');
   await app.tapButton('Keep editing');
   await app.tapButton(/^Customer pays \$28.50/);
   await app.fillFields({ Fees: '' });
@@ -196,6 +197,7 @@ test('candles sold with no price or stock keep their price, and move to the pour
   await app.expectText('Tap a candle to add it to the sale.');
   await tapProduct(app, 'Lavender Tin');
   await app.fillFields({ 'Price each': '18' });
+  await assertScreenQuality(app, 'state-first-price');
   await app.tapButton('Keep as its price');
   await app.saveFields({ 'Quantity, Lavender Tin': '5' });
   await assertScreenQuality(app, 'state-missing-candles');
@@ -205,6 +207,7 @@ test('candles sold with no price or stock keep their price, and move to the pour
   await app.tapButton('Log the pour');
   await app.fillFields({ 'Number of candles': '24', 'Pour date': getJanuaryDate(1) });
   await app.tapButton('Save and mark poured');
+  await assertScreenQuality(app, 'state-sale-move');
   await app.tapButton('Move them here');
   await app.tapButton('No thanks');
   await expect(app.getFigure('unit-counts')).toHaveText('24Made5Sold0Written off19Left');

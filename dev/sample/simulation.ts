@@ -105,7 +105,15 @@ export function simulateBusiness({
 }: SimulationOptions): Simulation {
   const simulation = createSimulation(toInstant(`${period.endDate}T12:00`), seed);
   const { runCommand, random } = simulation;
-  for (const material of catalog.materials) runCommand(domain.saveMaterial, material);
+  for (const material of catalog.materials) {
+    const openingStock = {
+      id: random.generateId(),
+      quantity: material.packSize,
+      totalCost: material.packCost,
+      date: period.startDate,
+    };
+    runCommand(domain.saveMaterial, { ...material, openingStock });
+  }
   for (const recipe of catalog.recipes) runCommand(domain.saveRecipe, recipe);
   for (const outlet of catalog.outlets) runCommand(domain.saveOutlet, outlet);
   runCommand(

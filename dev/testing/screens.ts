@@ -195,6 +195,8 @@ export const OVERLAY_STEPS = [
   ['/sales/sale/edit', /^Price and batch/],
   ['/sales/sale/edit', /fees$/],
   ['/sales/sale', 'Delete sale'],
+  ['/sales/new', /^Sold at/],
+  ['/outlets/outlet', 'More actions'],
   ['/expenses', 'By category'],
   ['/expenses/new', 'Save'],
   ['/reminders', /^Snooze/],

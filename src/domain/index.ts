@@ -100,6 +100,7 @@ export { listRecipeBurnTests, summarizeBurnTest } from './queries/burn-tests';
 export {
   countRecentSales,
   getCandleStock,
+  isCuring,
   listOpenBatches,
   listProductionSuggestions,
   listStockedRecipes,

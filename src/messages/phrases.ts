@@ -28,6 +28,7 @@ export function formatLocalDateTime(dateTime: LocalDateTime): string {
 }
 
 export function formatPeriod({ startDate, endDate }: Period): string {
+  if (startDate === endDate) return formatDate(startDate);
   return startDate === ALL_TIME.startDate
     ? 'All time'
     : `${formatDate(startDate)} – ${formatDate(endDate)}`;

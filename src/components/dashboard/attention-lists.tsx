@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
-import { isLowStock, listNewlyCuredBatches } from '@/domain';
+import { isCuring, isLowStock, listNewlyCuredBatches } from '@/domain';
 import { useToday } from '@/hooks/use-current-time';
 import { useTables } from '@/hooks/use-tables';
+import { groupByKey } from '@/lib/collections';
 import { sortByName } from '@/lib/text-search';
 
 import { BatchItem } from '../batches/batch-item';
@@ -15,8 +16,13 @@ const REMINDER_COUNT = 3;
 export function AttentionLists() {
   const tables = useTables();
   const { batches, materials, reminders } = tables;
-  const readyBatches = listNewlyCuredBatches(tables, useToday());
-  const curingBatches = batches.filter(({ status }) => status === 'poured');
+  const today = useToday();
+  const poured = groupByKey(
+    batches.filter(({ status }) => status === 'poured'),
+    (batch) => isCuring(batch, today),
+  );
+  const readyBatches = [...listNewlyCuredBatches(tables, today), ...(poured.get(false) ?? [])];
+  const curingBatches = poured.get(true) ?? [];
   const lowMaterials = sortByName(materials.filter(isLowStock));
   return (
     <>

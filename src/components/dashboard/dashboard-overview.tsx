@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
 import { SPACING } from '@/constants/theme';
 import { calculateProfit, hasRecords } from '@/domain';
@@ -22,16 +22,15 @@ import { ShortcutRow } from './shortcut-row';
 import { StockChangeNotice } from './stock-change-notice';
 import { SummaryCard } from './summary-card';
 
-/** At launch the chart and lists are drawn after the profit figure. */
+/** Memoized, so that switching between periods that end today does not render it. */
 const DashboardDetails = memo(function DashboardDetails({ endDate }: { endDate: IsoDate }) {
-  const isFigureDrawn = useDeferredValue(true, false);
   return (
     <>
       <ShortcutRow />
       <BackupNotice />
       <NextStep />
-      {isFigureDrawn && <ProfitChart endDate={endDate} />}
-      {isFigureDrawn && <AttentionLists />}
+      <ProfitChart endDate={endDate} />
+      <AttentionLists />
     </>
   );
 });

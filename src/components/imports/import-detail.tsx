@@ -23,7 +23,7 @@ export function ImportDetail({ record }: { record: ImportRecord }) {
   const counts = {
     Materials: materialIds.length,
     Sales: tables.sales.filter(({ origin }) => origin?.importId === id).length,
-    Orders: sumBy(months, ({ orders }) => orders.length),
+    Orders: new Set(months.flatMap(({ orders }) => orders.map(({ saleId }) => saleId))).size,
     Refunds: refunds.length + sumBy(months, (month) => month.refunds.length),
     Expenses: sumBy(months, ({ expenses }) => expenses.length),
   };

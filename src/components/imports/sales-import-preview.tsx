@@ -81,7 +81,12 @@ export function SalesImportPreview({
     <ScrollScreen
       title={IMPORT_SOURCE_LABELS[file.source]}
       subtitle={
-        startDate && endDate && joinCaption(formatPeriod({ startDate, endDate }), file.currency)
+        startDate &&
+        endDate &&
+        joinCaption(
+          formatPeriod({ startDate, endDate }),
+          file.currency !== tables.settings.currencySymbol && file.currency,
+        )
       }
       footer={
         planned?.input === input && planned.tables === tables ? (

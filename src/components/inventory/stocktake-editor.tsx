@@ -109,7 +109,7 @@ export function StocktakeEditor() {
       details.length === 0 ||
       (await overlays.showDialog({
         title: `${formatCount(details.length, 'difference')}, worth ${totalText}`,
-        message: `You counted ${formatCount(rows.length, 'material')}. The ones left blank stay as they are.`,
+        message: `You counted ${formatCount(rows.length, 'material')}. The ones left blank stay as they are.${rows.some(({ value }) => value > 0) ? ' Stock that you found adds to your stock value, not to your profit.' : ''}`,
         details,
         actions: [{ value: 'save', label: 'Save the count' }],
         dismissLabel: 'Keep counting',

@@ -75,7 +75,7 @@ export function SaleEntrySheet({
         value={entry.unitPrice}
         onChangeText={(unitPrice) => onChange({ unitPrice, keepsPrice: false })}
       />
-      {batchOptions.length > 0 && (
+      {(batchOptions.length > 1 || entry.batchId !== '') && (
         <FieldFrame label="Batch">
           <ChipGroup
             label="Batch"
@@ -85,7 +85,9 @@ export function SaleEntrySheet({
           />
         </FieldFrame>
       )}
-      <TextButton icon="add" label="Add one at another price" onPress={onAddAnother} />
+      {(listPrice ?? price.data) !== undefined && (
+        <TextButton icon="add" label="Add one at another price" onPress={onAddAnother} />
+      )}
     </FormSheet>
   );
 }

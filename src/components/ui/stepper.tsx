@@ -30,6 +30,7 @@ export function Stepper({ label, value, hasError, onChange }: StepperProps) {
       <TextBox
         aria-label={`Quantity, ${label}`}
         inputMode="numeric"
+        placeholder="0"
         selectTextOnFocus
         maxFontSizeMultiplier={1.2}
         value={value}

@@ -23,12 +23,15 @@ export function listOpenBatches(tables: RecordTables, recipeId: string): readonl
 }
 
 /** Candles are ready once they are marked cured or their cure date has come. */
+export function isCuring(batch: Batch, today: IsoDate): boolean {
+  return batch.status === 'poured' && getCureDate(batch) > today;
+}
+
 export function getCandleStock(tables: RecordTables, recipeId: string, today: IsoDate) {
   const stock = { ready: 0, curing: 0, planned: 0 };
   for (const batch of listOpenBatches(tables, recipeId)) {
     if (batch.status === 'planned') stock.planned += batch.plannedCount;
-    else if (batch.status === 'poured' && getCureDate(batch) > today)
-      stock.curing += batch.unitsRemaining;
+    else if (isCuring(batch, today)) stock.curing += batch.unitsRemaining;
     else stock.ready += batch.unitsRemaining;
   }
   return stock;
