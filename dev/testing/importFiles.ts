@@ -255,12 +255,10 @@ export const MATERIAL_SHEET = serializeRows([
 /** Uses the suggested matches, except for the product names in `matches`. */
 function planImport(tables, { text, matches = {}, defaultMatch, ...options }, context) {
   const file = completeSteps(domain.readSalesFile(text));
-  const products = domain
-    .listSourceProducts(tables, file)
-    .map((product) => ({
-      ...product,
-      match: matches[product.name] ?? product.match ?? defaultMatch,
-    }));
+  const products = domain.listSourceProducts(tables, file).map((product) => ({
+    ...product,
+    match: matches[product.name] ?? product.match ?? defaultMatch,
+  }));
   return completeSteps(domain.planSalesImport(tables, { file, products, ...options }, context));
 }
 
