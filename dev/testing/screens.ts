@@ -19,12 +19,13 @@ export function createScreenTables(isExtreme) {
     reason: 'damage',
     date: DATE,
   });
-  ledger.runCommand(domain.saveOpeningStock, {
-    id: 'opening',
-    materialId: 'label',
-    quantity: 150,
-    totalCost: 3300,
-    date: '2026-12-29',
+  ledger.runCommand(domain.saveMaterial, {
+    id: 'dust-cover',
+    name: 'Dust cover',
+    category: 'packaging',
+    unit: 'pcs',
+    reorderLevel: 20,
+    openingStock: { id: 'opening', quantity: 150, totalCost: 3300, date: '2026-12-29' },
   });
   ledger.countStock('cotton-wick', 90, DATE);
   ledger.pourBatch('batch', 12, { recipeId: 'vanilla-jar', pourDate: '2026-12-30', cureDays: 7 });
