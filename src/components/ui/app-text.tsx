@@ -1,7 +1,8 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { TEXT_STYLES, type ColorName } from '@/constants/theme';
 import { useThemeColors } from '@/hooks/use-theme-colors';
+import { memoizeByIdentity, memoizeByValue } from '@/lib/memoize';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -17,6 +18,16 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
   title: 1.4,
 };
 
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});
+const getColorStyles = memoizeByIdentity((colors: Record<ColorName, string>) =>
+  memoizeByValue((name: ColorName) => StyleSheet.create({ text: { color: colors[name] } }).text),
+);
+
 export function AppText({
   variant = 'body',
   color = variant === 'caption' ? 'secondary' : 'text',
@@ -30,9 +41,10 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
-        TEXT_STYLES[variant],
-        { color: colors[color], textAlign: align },
-        isNumeric && { fontVariant: ['tabular-nums'] },
+        styles[variant],
+        getColorStyles(colors)(color),
+        align && styles[align],
+        isNumeric && styles.numeric,
         style,
       ]}
       {...props}

@@ -1,5 +1,6 @@
 import { sumBy } from '@/lib/collections';
 import { addQuantities, roundQuantity, type MinorUnits } from '@/lib/decimal';
+import { memoizeByIdentity } from '@/lib/memoize';
 import { sortByName } from '@/lib/text-search';
 import { convertToStockUnit, roundForDisplay } from '@/lib/units';
 
@@ -33,34 +34,36 @@ function roundUpOrderQuantity({ packSize, displayUnit }: Material, quantity: num
 }
 
 /** Lists the materials that are low, that a plan is short of, or that plans take to their reorder level. */
-export function listRestockItems(tables: RecordTables): RestockItem[] {
-  const reservedStock = calculateReservedStock(tables);
-  return sortByName(tables.materials).flatMap((material) => {
-    const reserved = reservedStock.get(material.id) ?? 0;
-    const unreserved = addQuantities(material.onHand, -reserved);
-    const isNeededForPlans =
-      reserved > 0 &&
-      (calculateShortage(material, unreserved) > 0 ||
-        (material.reorderLevel > 0 && isLowStock({ ...material, onHand: unreserved })));
-    if (!isNeededForPlans && !isLowStock(material)) return [];
+export const listRestockItems = memoizeByIdentity(
+  (tables: RecordTables): readonly RestockItem[] => {
+    const reservedStock = calculateReservedStock(tables);
+    return sortByName(tables.materials).flatMap((material) => {
+      const reserved = reservedStock.get(material.id) ?? 0;
+      const unreserved = addQuantities(material.onHand, -reserved);
+      const isNeededForPlans =
+        reserved > 0 &&
+        (calculateShortage(material, unreserved) > 0 ||
+          (material.reorderLevel > 0 && isLowStock({ ...material, onHand: unreserved })));
+      if (!isNeededForPlans && !isLowStock(material)) return [];
 
-    const targetLevel = material.archived ? 0 : 2 * material.reorderLevel;
-    const deficit = addQuantities(targetLevel, -unreserved);
-    const quantityToBuy =
-      roundForDisplay(deficit, material.displayUnit) > 0
-        ? roundUpOrderQuantity(material, deficit)
-        : (findLastPricedMovement(getStockHistory(tables, material.id))?.quantity ??
-          material.packSize ??
-          0);
-    const isPriced = getKnownUnitCost(tables, material) !== undefined;
-    return {
-      material,
-      reserved,
-      quantityToBuy,
-      estimatedCost: isPriced ? calculateMaterialValue(material, quantityToBuy) : undefined,
-    };
-  });
-}
+      const targetLevel = material.archived ? 0 : 2 * material.reorderLevel;
+      const deficit = addQuantities(targetLevel, -unreserved);
+      const quantityToBuy =
+        roundForDisplay(deficit, material.displayUnit) > 0
+          ? roundUpOrderQuantity(material, deficit)
+          : (findLastPricedMovement(getStockHistory(tables, material.id))?.quantity ??
+            material.packSize ??
+            0);
+      const isPriced = getKnownUnitCost(tables, material) !== undefined;
+      return {
+        material,
+        reserved,
+        quantityToBuy,
+        estimatedCost: isPriced ? calculateMaterialValue(material, quantityToBuy) : undefined,
+      };
+    });
+  },
+);
 
 export function calculateRestockTotal(items: readonly RestockItem[]): MinorUnits {
   return sumBy(items, (item) => item.estimatedCost ?? 0);
