@@ -1,14 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ErrorViewsContext } from '@/context/error-views';
 
-import { Screen, ScreenContent, useStickyFooter, type ScreenProps } from '../ui';
+import {
+  InputScrollView,
+  Screen,
+  ScreenContent,
+  StickyFooter,
+  StickyFooterScope,
+  type ScreenProps,
+} from '../ui';
 import { SaveBar, type SaveBarProps } from './save-bar';
 
 interface EditorScreenProps<Input extends FieldValues, Output>
@@ -54,23 +58,23 @@ export function EditorScreen<Input extends FieldValues, Output>({
     );
   }, [submitCount, errorViews]);
 
-  const { footer, bottomOffset } = useStickyFooter(
-    <SaveBar {...props} onPress={form.handleSubmit((values) => onSave(values))} />,
+  const footer = (
+    <StickyFooter>
+      <SaveBar {...props} onPress={form.handleSubmit((values) => onSave(values))} />
+    </StickyFooter>
   );
 
   return (
-    <Screen {...props} footer={footer}>
-      <KeyboardAwareScrollView
-        ref={scrollRef}
-        bottomOffset={bottomOffset}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View ref={contentRef} collapsable={false}>
-          <ErrorViewsContext value={errorViews}>
-            <ScreenContent>{children}</ScreenContent>
-          </ErrorViewsContext>
-        </View>
-      </KeyboardAwareScrollView>
-    </Screen>
+    <StickyFooterScope>
+      <Screen {...props} footer={footer}>
+        <InputScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+          <View ref={contentRef} collapsable={false}>
+            <ErrorViewsContext value={errorViews}>
+              <ScreenContent>{children}</ScreenContent>
+            </ErrorViewsContext>
+          </View>
+        </InputScrollView>
+      </Screen>
+    </StickyFooterScope>
   );
 }

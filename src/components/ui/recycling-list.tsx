@@ -4,7 +4,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useChangeEffect } from '@/hooks/use-change-effect';
@@ -24,6 +24,8 @@ function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) 
 
 /** Fills a phone's screen in two layout passes instead of five. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 6 };
+/** FlashList's default on a phone. */
+const DRAW_DISTANCE = 250;
 
 interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'CellRendererComponent'> {
   /** The list scrolls to its top when this changes. */
@@ -34,9 +36,12 @@ interface RecyclingListProps<Item> extends Omit<FlashListProps<Item>, 'CellRende
 export function RecyclingList<Item>({ scrollKey, ...props }: RecyclingListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useChangeEffect(scrollKey, () => listRef.current?.scrollToTop({ animated: false }));
+  // Rows beyond the viewport are drawn after the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <FlashList
       ref={listRef}
+      drawDistance={drawDistance}
       overrideProps={OVERRIDE_PROPS}
       keyboardShouldPersistTaps="handled"
       // The default would keep a new first row scrolled out of view.

@@ -1,25 +1,34 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { use, useState, type ComponentProps, type PropsWithChildren } from 'react';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { FooterHeightContext } from '@/context/footer-height';
 
 import { ACTION_BAR_HEIGHT } from './action-bar';
 
-/** Keeps `content` above the keyboard. `bottomOffset` is the room that a focused field needs above that. */
-export function useStickyFooter(content: ReactNode) {
+/** Connects a `StickyFooter` to an `InputScrollView`. A new height renders only those two. */
+export function StickyFooterScope({ children }: PropsWithChildren) {
+  const heightState = useState(ACTION_BAR_HEIGHT);
+  return <FooterHeightContext value={heightState}>{children}</FooterHeightContext>;
+}
+
+/** Keeps `children` above the keyboard. */
+export function StickyFooter({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(ACTION_BAR_HEIGHT);
-  const footer = (
+  const [, setHeight] = use(FooterHeightContext);
+  return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      onLayout={({ nativeEvent: { layout } }) => {
-        const measured = layout.height - insets.bottom;
-        if (Math.abs(measured - height) > SPACING.sm) setHeight(measured);
-      }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - insets.bottom)}
     >
-      {content}
+      {children}
     </KeyboardStickyView>
   );
-  return { footer, bottomOffset: height + SPACING.xxl };
+}
+
+/** Keeps the focused field above the keyboard and the footer. */
+export function InputScrollView(props: ComponentProps<typeof KeyboardAwareScrollView>) {
+  const [footerHeight] = use(FooterHeightContext);
+  return <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + SPACING.xxl} />;
 }

@@ -6,10 +6,13 @@ import {
   type IsoDate,
   type Period,
 } from '@/lib/calendar';
+import { groupByKey } from '@/lib/collections';
 import { roundDecimal, toDecimal, type MinorUnits } from '@/lib/decimal';
 
+import type { SalePosting } from '../ledger/sale-postings';
 import { getProducedBatch, hasIncompleteCost } from '../queries/batches';
 import { calculateExpenseTotal } from '../queries/expenses';
+import type { Expense } from '../schemas/expense';
 import type { Sale } from '../schemas/sale';
 import type { RecordTables, TableChange } from '../schemas/tables';
 import { selectPostings, sumPostings, type SalesProfit } from './postings';
@@ -21,10 +24,19 @@ export interface ProfitEstimate extends SalesProfit {
   stockLosses: MinorUnits;
 }
 
-function calculateNetProfit(tables: RecordTables, period: Period) {
-  const salesProfit = sumPostings(tables, selectPostings(tables, { period }));
-  const expenses = calculateExpenseTotal(filterByPeriod(tables.expenses, period));
+function sumNetProfit(
+  tables: RecordTables,
+  postings: readonly SalePosting[] = [],
+  expenseRows: readonly Expense[] = [],
+) {
+  const salesProfit = sumPostings(tables, postings);
+  const expenses = calculateExpenseTotal(expenseRows);
   return { ...salesProfit, expenses, profit: salesProfit.profit - expenses };
+}
+
+function calculateNetProfit(tables: RecordTables, period: Period) {
+  const postings = selectPostings(tables, { period });
+  return sumNetProfit(tables, postings, filterByPeriod(tables.expenses, period));
 }
 
 export function calculateProfit(tables: RecordTables, period: Period): ProfitEstimate {
@@ -49,25 +61,17 @@ export function calculateMarginPercent({
   return revenue <= 0 ? undefined : roundDecimal(toDecimal(profit).times(100).div(revenue), 0);
 }
 
-/** Drops the sales and expenses that cannot count in `period`, ahead of several queries within it. */
-export function narrowToPeriod(tables: RecordTables, { startDate, endDate }: Period): RecordTables {
-  const isRelevant = (row: Pick<Sale, 'date' | 'refunds'>) =>
-    row.date <= endDate && (row.date >= startDate || row.refunds !== undefined);
-  return {
-    ...tables,
-    sales: tables.sales.filter(isRelevant),
-    expenses: tables.expenses.filter(isRelevant),
-  };
-}
-
 /** Returns the 12 calendar months that end with the month of `endDate`, oldest first. */
 export function calculateMonthlyProfit(tables: RecordTables, endDate: IsoDate) {
   const getMonth = (index: number) => getMonthPeriod(shiftDate(endDate, index - 11, 'month'));
   const range = { startDate: getMonth(0).startDate, endDate: getMonth(11).endDate };
-  const narrowed = narrowToPeriod(tables, range);
+  const getMonthKey = ({ date }: { date: IsoDate }) => date.slice(0, 7);
+  const postings = groupByKey(selectPostings(tables, { period: range }), getMonthKey);
+  const expenses = groupByKey(filterByPeriod(tables.expenses, range), getMonthKey);
   return Array.from({ length: 12 }, (_, index) => {
     const period = getMonth(index);
-    return { period, profit: calculateNetProfit(narrowed, period).profit };
+    const key = getMonthKey({ date: period.startDate });
+    return { period, profit: sumNetProfit(tables, postings.get(key), expenses.get(key)).profit };
   });
 }
 

@@ -15,8 +15,9 @@ import { getStockHistory } from '../ledger/stock-history';
 import { calculateCategoryTotals } from '../queries/expenses';
 import { calculateMaterialValue } from '../queries/materials';
 import { isProduced } from '../schemas/batch';
+import type { Sale } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
-import { calculateMonthlyProfit, calculateProfit, narrowToPeriod } from './estimate';
+import { calculateMonthlyProfit, calculateProfit } from './estimate';
 import { selectPostings } from './postings';
 import { calculateLossTotal, listStockLosses } from './stock-losses';
 import { calculateStockTotal } from './stock-value';
@@ -34,6 +35,17 @@ export function listRecordYears(tables: RecordTables, period = ALL_TIME): number
   for (const batch of tables.batches.filter(isProduced))
     [{ date: batch.pourDate }, ...batch.writeOffs].forEach(addYear);
   return sortByKey(Array.from(years, Number), (year) => -year);
+}
+
+/** Drops the sales and expenses that cannot count in `period`, ahead of several queries within it. */
+function narrowToPeriod(tables: RecordTables, { startDate, endDate }: Period): RecordTables {
+  const isRelevant = (row: Pick<Sale, 'date' | 'refunds'>) =>
+    row.date <= endDate && (row.date >= startDate || row.refunds !== undefined);
+  return {
+    ...tables,
+    sales: tables.sales.filter(isRelevant),
+    expenses: tables.expenses.filter(isRelevant),
+  };
 }
 
 function summarizeIncome(postings: readonly SalePosting[]) {
