@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import type { Outlet } from '@/domain';
 import { sortByKey } from '@/lib/collections';
@@ -14,7 +14,11 @@ interface OutletFilterProps {
   onChange(outletId: string | undefined): void;
 }
 
-export function OutletFilter({ outlets, outletId, onChange }: OutletFilterProps) {
+export const OutletFilter = memo(function OutletFilter({
+  outlets,
+  outletId,
+  onChange,
+}: OutletFilterProps) {
   const [initialId] = useState(outletId);
   if (outlets.length === 0) return null;
   const options = [
@@ -32,4 +36,4 @@ export function OutletFilter({ outlets, outletId, onChange }: OutletFilterProps)
       onChange={(value) => onChange(value === 'all' ? undefined : value)}
     />
   );
-}
+});

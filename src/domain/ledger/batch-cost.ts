@@ -1,6 +1,5 @@
-import { groupByKey } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
-import { memoizeByIdentity } from '@/lib/memoize';
+import { memoizeGrouping } from '@/lib/incremental-grouping';
 import { calculateTotalValue } from '@/lib/unit-cost';
 
 import { isProduced, type Batch, type RecipeSnapshot } from '../schemas/batch';
@@ -13,15 +12,13 @@ import type { HistoryChange } from './stock-history';
 /** Maps a material id to its unit cost; `undefined` for a material without a purchase. */
 type UnitCosts = Map<string, number | undefined>;
 
-const groupUsesByBatch = memoizeByIdentity((movements: readonly StockMovement[]) =>
-  groupByKey(
-    movements.filter((movement): movement is BatchMovement => movement.type === 'batch_use'),
-    (use) => use.batchId,
-  ),
+const groupByBatch = memoizeGrouping((movement: StockMovement) =>
+  'batchId' in movement ? movement.batchId : undefined,
 );
 
 export function listBatchUses(tables: RecordTables, batchId: string): readonly BatchMovement[] {
-  return groupUsesByBatch(tables.movements).get(batchId) ?? [];
+  const movements = groupByBatch(tables.movements).get(batchId) ?? [];
+  return movements.filter((movement): movement is BatchMovement => movement.type === 'batch_use');
 }
 
 export function calculateBatchUnitCost(totalCost: MinorUnits, count: number): MinorUnits {

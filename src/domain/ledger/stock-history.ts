@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/lib/calendar';
-import { countCommonPrefix, groupByKey, sliceChangedRange, sortByKey } from '@/lib/collections';
+import { countCommonPrefix, sliceChangedRange, sortByKey } from '@/lib/collections';
+import { memoizeGrouping } from '@/lib/incremental-grouping';
 import { memoizeByIdentity } from '@/lib/memoize';
 
 import {
@@ -11,9 +12,7 @@ import {
 import type { RecordTables } from '../schemas/tables';
 import { replayMovements, type ReplayEntry } from './replay';
 
-const groupByMaterial = memoizeByIdentity((movements: readonly StockMovement[]) =>
-  groupByKey(movements, (movement) => movement.materialId),
-);
+const groupByMaterial = memoizeGrouping((movement: StockMovement) => movement.materialId);
 
 /** The latest replay of each material, keyed by its first entered movement. */
 const latestReplays = new WeakMap<StockMovement, readonly ReplayEntry[]>();

@@ -59,7 +59,8 @@ export function calculateUnitsCost(batch: ProducedBatch, unitCount: number): Min
 }
 
 export function listWriteOffs(tables: RecordTables) {
-  return tables.batches.filter(isProduced).flatMap((batch) =>
+  const batches = tables.batches.filter(({ writeOffs }) => writeOffs.length > 0);
+  return batches.filter(isProduced).flatMap((batch) =>
     batch.writeOffs.map((writeOff) => ({
       ...writeOff,
       batch,

@@ -25,10 +25,11 @@ import { calculateStockTotal } from './stock-value';
 /** Lists the years that have a sale, refund, expense, pour, write-off or stock movement in `period`, newest first. */
 export function listRecordYears(tables: RecordTables, period = ALL_TIME): number[] {
   const years = new Set<string>();
-  let lastDate = '';
+  let lastYear: string | undefined;
   function addYear({ date }: { date: IsoDate }) {
-    if (date !== lastDate && isInPeriod(date, period)) years.add(date.slice(0, 4));
-    lastDate = date;
+    if ((lastYear && date.startsWith(lastYear)) || !isInPeriod(date, period)) return;
+    lastYear = date.slice(0, 4);
+    years.add(lastYear);
   }
   for (const rows of [tables.sales, tables.expenses, tables.movements]) rows.forEach(addYear);
   for (const sale of tables.sales) sale.refunds?.forEach(addYear);
