@@ -266,3 +266,27 @@ test('a long list scrolls to its end, and keeps its rows and position while it i
   await app.tapButton('Back');
   await expect(app.getItem('Order 3.')).toBeInViewport();
 });
+
+for (const fairCount of [0, 27]) {
+  test(`sales are filtered by one of ${fairCount + 3} outlets`, async ({ app }) => {
+    const ledger = createShopLedger();
+    for (let index = 1; index <= fairCount; index += 1)
+      ledger.runCommand(domain.saveOutlet, {
+        id: `fair-${index}`,
+        name: `Fair ${index}`,
+        channel: 'market',
+      });
+    ledger.addSale('online', [['Birch', 2, 2000]], { date: '2026-12-05', outletId: 'etsy' });
+    ledger.addSale('market', [['Cedar', 1, 2000]], { outletId: 'riverside' });
+    const selectOutlet = (name) =>
+      fairCount === 0 ? app.selectChoice(name) : app.pickOption('Market or shop', name);
+    await app.openApp('/sales', ledger.tables);
+
+    await selectOutlet('Etsy');
+    await expect(app.getFigure()).toHaveText('$40.00');
+    await expect(app.getItem('')).toHaveText([/^2 × Birch/]);
+    await assertScreenQuality(app, `sales-filter-${fairCount}`);
+    await selectOutlet('Everywhere');
+    await expect(app.getFigure()).toHaveText('$60.00');
+  });
+}

@@ -1,19 +1,9 @@
 import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { INPUT_FONT, SPACING } from '@/constants/theme';
 import { useRuntime } from '@/context/runtime';
 
-import {
-  AppText,
-  FieldFrame,
-  Icon,
-  InputBox,
-  OptionSheet,
-  Row,
-  TouchTarget,
-  type SheetOption,
-} from '../ui';
+import { Column, FieldFrame, OptionSheet, Row, SelectBox, type SheetOption } from '../ui';
 import { DeleteAction } from './delete-action';
 import { useFieldBinding, type FieldBinding } from './field-binding';
 import { usePickerSheet } from './use-picker-sheet';
@@ -47,7 +37,6 @@ export function PickerField<Values extends FieldValues>({
   const { isOpen, openSheet, closeSheet } = usePickerSheet(binding.control, isInitiallyOpen);
   const pendingId = useRef<string>(undefined);
   const selectedLabel = options.find((option) => option.value === value)?.label;
-  const text = selectedLabel ?? (isOptional ? 'None' : 'Choose');
 
   function selectValue(selected: string) {
     pendingId.current = undefined;
@@ -70,22 +59,16 @@ export function PickerField<Values extends FieldValues>({
   return (
     <FieldFrame {...frameProps}>
       <Row gap="sm">
-        <TouchTarget
-          aria-label={`${binding.label}, ${text}`}
-          onPress={openSheet}
-          style={{ flex: 1 }}
-        >
-          <InputBox hasError={frameProps.error !== undefined}>
-            <AppText
-              color={selectedLabel ? 'text' : 'secondary'}
-              numberOfLines={binding.isLabelHidden ? 1 : undefined}
-              style={[INPUT_FONT, { flex: 1, paddingVertical: SPACING.sm }]}
-            >
-              {text}
-            </AppText>
-            <Icon name="chevron-down" size={16} />
-          </InputBox>
-        </TouchTarget>
+        <Column isFlexible>
+          <SelectBox
+            label={binding.label}
+            text={selectedLabel ?? (isOptional ? 'None' : 'Choose')}
+            isPlaceholder={!selectedLabel}
+            hasError={frameProps.error !== undefined}
+            numberOfLines={binding.isLabelHidden ? 1 : undefined}
+            onPress={openSheet}
+          />
+        </Column>
         {onRemove && (
           <DeleteAction label={`Remove ${selectedLabel ?? 'line'}`} onPress={onRemove} />
         )}

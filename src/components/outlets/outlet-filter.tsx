@@ -5,7 +5,7 @@ import { sortByKey } from '@/lib/collections';
 import { sortByName } from '@/lib/text-search';
 import { NO_OUTLET_LABEL } from '@/messages/labels';
 
-import { FilterChips } from '../ui';
+import { FilterChips, OptionSheet, SelectBox } from '../ui';
 
 interface OutletFilterProps {
   outlets: readonly Outlet[];
@@ -14,26 +14,50 @@ interface OutletFilterProps {
   onChange(outletId: string | undefined): void;
 }
 
+const LABEL = 'Market or shop';
+/** More outlets are chosen from a searchable sheet. */
+const MAX_CHIP_OUTLET_COUNT = 6;
+
 export const OutletFilter = memo(function OutletFilter({
   outlets,
   outletId,
   onChange,
 }: OutletFilterProps) {
   const [initialId] = useState(outletId);
+  const [isOpen, setIsOpen] = useState(false);
   if (outlets.length === 0) return null;
-  const options = [
+  const outletOptions = [
     ...sortByName(outlets).map(({ id, name }) => ({ value: id, label: name })),
     { value: '', label: NO_OUTLET_LABEL },
   ];
+  const options = [
+    { value: 'all', label: 'Everywhere' },
+    ...sortByKey(outletOptions, ({ value }) => Number(value !== initialId)),
+  ];
+  const selectedValue = outletId ?? 'all';
+  const selectValue = (value: string) => onChange(value === 'all' ? undefined : value);
+  if (outlets.length <= MAX_CHIP_OUTLET_COUNT)
+    return (
+      <FilterChips label={LABEL} options={options} value={selectedValue} onChange={selectValue} />
+    );
+
   return (
-    <FilterChips
-      label="Market or shop"
-      options={[
-        { value: 'all', label: 'Everywhere' },
-        ...sortByKey(options, ({ value }) => Number(value !== initialId)),
-      ]}
-      value={outletId ?? 'all'}
-      onChange={(value) => onChange(value === 'all' ? undefined : value)}
-    />
+    <>
+      <SelectBox
+        label={LABEL}
+        text={options.find(({ value }) => value === selectedValue)?.label ?? 'Choose'}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={LABEL}
+          options={options}
+          selectedValue={selectedValue}
+          isSearchable
+          onSelect={selectValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 });

@@ -31,6 +31,7 @@ export * from './screen';
 export * from './search-box';
 export * from './section';
 export * from './segmented-control';
+export * from './select-box';
 export * from './spring-pressable';
 export * from './stepper';
 export * from './sticky-footer';
