@@ -162,6 +162,7 @@ test('a December sale refunded in January leaves December alone, and its year ke
   ledger.addPurchase('wax', 1000, 34000);
   await app.openApp('/sales/sale', ledger.tables);
   await app.tapButton('Refund');
+  await app.expectText('Up to 3, sold at $18.00');
   await app.tapButton(/^One more/);
   await app.saveFields({ 'Amount refunded': '18' });
   await expect(app.getItem('1 candle back')).toContainText('−$18.00');

@@ -116,7 +116,7 @@ export function RefundEditor({ sale, refund }: { sale: Sale; refund?: Refund }) 
       {sale.lines.length > 0 && (
         <Section title="Candles back in stock">
           <Card>
-            {sale.lines.map(({ id, batchId, qty }, index) => {
+            {sale.lines.map(({ id, batchId, qty, unitPrice }, index) => {
               const name = getBatchName(tables, getRow(tables, 'batches', batchId));
               const error = errors.returnedCounts?.[index]?.message;
               return (
@@ -127,7 +127,8 @@ export function RefundEditor({ sale, refund }: { sale: Sale; refund?: Refund }) 
                       <FieldError message={error} />
                     ) : (
                       <AppText variant="caption">
-                        Up to {qty - countReturnedUnits({ refunds: otherRefunds }, id)}
+                        Up to {qty - countReturnedUnits({ refunds: otherRefunds }, id)}, sold at{' '}
+                        {formatCurrency(unitPrice)}
                       </AppText>
                     )}
                   </Column>
