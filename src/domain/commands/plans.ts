@@ -1,7 +1,7 @@
 import { createBatchCounter } from '../queries/batches';
-import { batchSchema, type Batch } from '../schemas/batch';
+import type { Batch } from '../schemas/batch';
 import { DomainError } from '../schemas/errors';
-import { getRow, indexById, parseRow } from '../schemas/rows';
+import { getRow, indexById, upsertRows } from '../schemas/rows';
 import { assertBatchStatus } from './batch-assertions';
 import type { Command } from './command';
 
@@ -10,7 +10,7 @@ export type PlanInput = Pick<Batch, 'id' | 'recipeId' | 'plannedCount' | 'pourDa
 export const planBatches: Command<readonly PlanInput[]> = (tables, inputs) => {
   const storedBatches = indexById(tables.batches);
   const takeBatchNumber = createBatchCounter(tables);
-  const plans = inputs.map((input) => {
+  const plans = inputs.map((input): Batch => {
     const stored = storedBatches.get(input.id);
     if (stored) assertBatchStatus(stored, ['planned']);
     const { recipeId } = input;
@@ -18,16 +18,16 @@ export const planBatches: Command<readonly PlanInput[]> = (tables, inputs) => {
       throw new DomainError('recipe_archived', 'An archived recipe cannot be planned', {
         recipeId,
       });
-    return parseRow(batchSchema, {
+    return {
       ...stored,
       ...input,
       batchNumber: stored?.batchNumber ?? takeBatchNumber(),
       status: 'planned',
       unitsRemaining: 0,
       writeOffs: [],
-    });
+    };
   });
-  return { ...tables, batches: [...new Map([...storedBatches, ...indexById(plans)]).values()] };
+  return upsertRows(tables, 'batches', plans);
 };
 
 export const planBatch: Command<PlanInput> = (tables, input, context) =>

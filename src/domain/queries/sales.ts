@@ -3,7 +3,7 @@ import { groupByKey, sortByKey, sumBy } from '@/lib/collections';
 import type { MinorUnits } from '@/lib/decimal';
 import { memoizeByIdentity } from '@/lib/memoize';
 
-import type { Batch } from '../schemas/batch';
+import { isPlaceholder, type Batch } from '../schemas/batch';
 import { getRow } from '../schemas/rows';
 import type { Sale, SaleLine } from '../schemas/sale';
 import type { RecordTables } from '../schemas/tables';
@@ -116,7 +116,7 @@ export function allocateSaleLines(
     count: line.qty,
   }));
   const heldByRecipe = groupByKey(
-    sortByKey(heldLines, ({ batch }) => Number(batch.placeholder !== undefined)),
+    sortByKey(heldLines, ({ batch }) => Number(isPlaceholder(batch))),
     ({ batch }) => batch.recipeId,
   );
 
