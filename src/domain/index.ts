@@ -320,8 +320,8 @@ export {
   type MaterialChoices,
   type MaterialColumns,
   type MaterialField,
-  type MaterialProblem,
   type MaterialRow,
+  type MaterialRowIssue,
   type MaterialSheet,
 } from './import/materials/types';
 export { findCategory } from './import/materials/vocabulary';

@@ -8,7 +8,7 @@ import {
   ImportError,
   type ImportRecord,
   type MaterialField,
-  type MaterialProblem,
+  type MaterialRowIssue,
   type SalesSource,
   type SkipReason,
 } from '@/domain';
@@ -65,7 +65,7 @@ export const MATERIAL_FIELD_LABELS: Record<MaterialField, string> = {
   archived: 'Archived',
 };
 
-export function describeMaterialProblem({ reason, field = 'name' }: MaterialProblem): string {
+export function describeMaterialRowIssue({ reason, field = 'name' }: MaterialRowIssue): string {
   const label = MATERIAL_FIELD_LABELS[field];
   return {
     heading: 'A heading',

@@ -6,7 +6,7 @@ import {
   type CostBasis,
   type ImportedMaterial,
   type MaterialChoices,
-  type MaterialProblem,
+  type MaterialRowIssue,
   type MaterialRow,
   type MaterialSheet,
 } from '@/domain';
@@ -14,7 +14,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTables } from '@/hooks/use-tables';
 import { sumBy } from '@/lib/collections';
 import { INPUT_UNITS, type InputUnit } from '@/lib/units';
-import { describeMaterialProblem } from '@/messages/import-messages';
+import { describeMaterialRowIssue } from '@/messages/import-messages';
 import { listOptions, MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
 import { joinCaption, truncateNote } from '@/messages/phrases';
 
@@ -27,7 +27,7 @@ const UNIT_OPTIONS = [...INPUT_UNITS.g, ...INPUT_UNITS.ml].map((unit) => ({
   value: unit,
   label: unit,
 }));
-const INTENDED_SKIP_REASONS: readonly MaterialProblem['reason'][] = [
+const INTENDED_SKIP_REASONS: readonly MaterialRowIssue['reason'][] = [
   'heading',
   'excluded',
   'name_exists',
@@ -51,24 +51,24 @@ export function MaterialImportPreview({
     setChoices({ ...choices, ...changed });
   const rows = useMemo(() => resolveMaterialRows(tables, sheet, choices), [tables, sheet, choices]);
   const materials = rows.flatMap(({ material }) => material ?? []);
-  const hasProblem = (reason: MaterialProblem['reason']) =>
-    rows.some(({ problem }) => problem?.reason === reason);
-  const needsFix = ({ problem }: MaterialRow) =>
-    problem !== undefined && !INTENDED_SKIP_REASONS.includes(problem.reason);
-  const blockingMessage = hasProblem('missing_cost_basis')
+  const hasIssue = (reason: MaterialRowIssue['reason']) =>
+    rows.some(({ issue }) => issue?.reason === reason);
+  const needsFix = ({ issue }: MaterialRow) =>
+    issue !== undefined && !INTENDED_SKIP_REASONS.includes(issue.reason);
+  const blockingMessage = hasIssue('missing_cost_basis')
     ? 'Choose what the cost is for.'
     : materials.length === 0
       ? 'No row can be added yet.'
       : undefined;
 
   function renderRow(row: MaterialRow) {
-    const { rowNumber, cells, material, problem } = row;
+    const { rowNumber, cells, material, issue } = row;
     const { quantity = 0, totalCost, inputUnit = 'pcs' } = material ?? {};
     return (
       <ListItem
         title={truncateNote(cells.name || cells.category) || 'No name'}
         caption={joinCaption(
-          problem && `Row ${rowNumber}: ${describeMaterialProblem(problem)}`,
+          issue && `Row ${rowNumber}: ${describeMaterialRowIssue(issue)}`,
           material && MATERIAL_CATEGORY_LABELS[material.category],
           totalCost !== undefined && formatUnitCost(totalCost / quantity, inputUnit),
         )}
@@ -100,7 +100,7 @@ export function MaterialImportPreview({
                 )
               }
             />
-            {(choices.columns.cost !== undefined || hasProblem('missing_cost_basis')) && (
+            {(choices.columns.cost !== undefined || hasIssue('missing_cost_basis')) && (
               <ChoiceBox<CostBasis | ''>
                 label="The cost is for"
                 options={listOptions({ total: 'The whole amount', per_unit: 'One unit' })}
@@ -108,7 +108,7 @@ export function MaterialImportPreview({
                 onChange={(value) => updateChoices({ costBasis: value || undefined })}
               />
             )}
-            {(choices.defaultUnit ?? hasProblem('missing_unit')) && (
+            {(choices.defaultUnit ?? hasIssue('missing_unit')) && (
               <ChoiceBox<InputUnit | ''>
                 label="Wax, oil and dye without a unit are in"
                 options={UNIT_OPTIONS}
@@ -116,7 +116,7 @@ export function MaterialImportPreview({
                 onChange={(value) => updateChoices({ defaultUnit: value || undefined })}
               />
             )}
-            {(choices.decimalSeparator ?? hasProblem('ambiguous_number')) && (
+            {(choices.decimalSeparator ?? hasIssue('ambiguous_number')) && (
               <ChoiceBox<'.' | ',' | ''>
                 label="Decimals follow"
                 options={listOptions({ '.': 'A dot', ',': 'A comma' })}
@@ -129,7 +129,7 @@ export function MaterialImportPreview({
         sections={[
           { key: 'Skipped unless you fix them', items: rows.filter(needsFix) },
           { key: 'To add', items: rows.filter(({ material }) => material) },
-          { key: 'Skipped', items: rows.filter((row) => row.problem && !needsFix(row)) },
+          { key: 'Skipped', items: rows.filter((row) => row.issue && !needsFix(row)) },
         ]}
         getSectionTitle={({ key, items }) => ({ title: key, value: String(items.length) })}
         getItemKey={({ rowNumber }) => String(rowNumber)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { findCategory, type MaterialCells, type MaterialField, type MaterialRow } from '@/domain';
-import { describeMaterialProblem, MATERIAL_FIELD_LABELS } from '@/messages/import-messages';
+import { describeMaterialRowIssue, MATERIAL_FIELD_LABELS } from '@/messages/import-messages';
 import { listOptions, MATERIAL_CATEGORY_LABELS } from '@/messages/labels';
 
 import { ChoiceBox, LabeledTextBox } from '../forms';
@@ -9,7 +9,7 @@ import { Banner, Button, FieldRow, FormSheet, Row } from '../ui';
 
 /** Corrects one row. Dismissing the sheet keeps what was typed. */
 export function MaterialRowSheet({
-  row: { rowNumber, cells, material, problem },
+  row: { rowNumber, cells, material, issue },
   onClose,
 }: {
   row: MaterialRow;
@@ -44,7 +44,7 @@ export function MaterialRowSheet({
         </Row>
       }
     >
-      {problem && <Banner message={`${describeMaterialProblem(problem)}.`} />}
+      {issue && <Banner message={`${describeMaterialRowIssue(issue)}.`} />}
       {renderField('name')}
       <ChoiceBox
         label="Category"

@@ -18,7 +18,7 @@ import {
   type MaterialCells,
   type MaterialChoices,
   type MaterialField,
-  type MaterialProblem,
+  type MaterialRowIssue,
 } from './types';
 import { findCategory, findTrailingUnit, findUnit } from './vocabulary';
 
@@ -35,18 +35,18 @@ function getStockUnit(unit: InputUnit): StockUnit {
   return STOCK_UNITS.find((stockUnit) => INPUT_UNITS[stockUnit].includes(unit)) ?? 'pcs';
 }
 
-/** Returns the material of one row, or its first problem. */
+/** Returns the material of one row, or its first issue. */
 export function parseMaterialCells(
   cells: MaterialCells,
   { header, headingCategory, costBasis, defaultUnit, readNumber }: CellContext,
-): ImportedMaterial | MaterialProblem {
+): ImportedMaterial | MaterialRowIssue {
   const overlongField = MATERIAL_FIELDS.find(
     (field) => cells[field].length > (field === 'supplier' ? MAX_NOTE_LENGTH : MAX_NAME_LENGTH),
   );
   if (overlongField) return { reason: 'too_long', field: overlongField };
-  const problems: MaterialProblem[] = [];
-  const addProblem = (reason: MaterialProblem['reason'], field?: MaterialField) =>
-    void problems.push({ reason, field });
+  const issues: MaterialRowIssue[] = [];
+  const addIssue = (reason: MaterialRowIssue['reason'], field?: MaterialField) =>
+    void issues.push({ reason, field });
 
   function readMeasure(field: MaterialField): { value: number; unit?: InputUnit } | undefined {
     if (/^\s*(-*|n\/a)\s*$/i.test(cells[field])) return undefined;
@@ -58,18 +58,18 @@ export function parseMaterialCells(
     const [, digits = '', unitText = ''] = MEASURE_PATTERN.exec(text) ?? [];
     try {
       const [value, unit] = [readNumber(digits), findUnit(unitText)];
-      if (value === undefined) return addProblem('invalid_number', field);
-      return unitText && !unit ? addProblem('unknown_unit', field) : { value, unit };
+      if (value === undefined) return addIssue('invalid_number', field);
+      return unitText && !unit ? addIssue('unknown_unit', field) : { value, unit };
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
-      return addProblem('ambiguous_number', field);
+      return addIssue('ambiguous_number', field);
     }
   }
   const [amount, cost, reorderLevel, packSize, density] = (
     ['amount', 'cost', 'reorderLevel', 'packSize', 'density'] as const
   ).map(readMeasure);
 
-  if (cells.unit && !amount?.unit && !findUnit(cells.unit)) addProblem('unknown_unit', 'unit');
+  if (cells.unit && !amount?.unit && !findUnit(cells.unit)) addIssue('unknown_unit', 'unit');
   const statedUnit =
     amount?.unit ?? findUnit(cells.unit) ?? findTrailingUnit(header.amount) ?? reorderLevel?.unit;
   // A guessed category yields to the unit: "Sea Glass" in ounces is no vessel.
@@ -79,10 +79,10 @@ export function parseMaterialCells(
   const category = findCategory(cells.category) ?? guessedCategory ?? 'other';
   const [categoryUnit] = CATEGORY_UNITS[category];
   const knownUnit = statedUnit ?? (categoryUnit === 'pcs' ? 'pcs' : defaultUnit);
-  if (!knownUnit && (amount?.value || reorderLevel?.value)) addProblem('missing_unit');
+  if (!knownUnit && (amount?.value || reorderLevel?.value)) addIssue('missing_unit');
   const inputUnit = knownUnit ?? categoryUnit;
   const unit = getStockUnit(inputUnit);
-  if (!CATEGORY_UNITS[category].includes(unit)) addProblem('unit_not_allowed');
+  if (!CATEGORY_UNITS[category].includes(unit)) addIssue('unit_not_allowed');
 
   function convertQuantity(field: MaterialField, measure: typeof amount): number {
     const { value = 0, unit: measureUnit = inputUnit } = measure ?? {};
@@ -91,9 +91,9 @@ export function parseMaterialCells(
       field === 'amount' ? Math.max(value, 0) : value,
       measureUnit,
     );
-    if (getStockUnit(measureUnit) !== unit) addProblem('unit_mismatch', field);
-    if (quantity < 0 || quantity > RANGES.quantity.max) addProblem('invalid_number', field);
-    if (category === 'vessel' && !Number.isInteger(quantity)) addProblem('fractional_vessel');
+    if (getStockUnit(measureUnit) !== unit) addIssue('unit_mismatch', field);
+    if (quantity < 0 || quantity > RANGES.quantity.max) addIssue('invalid_number', field);
+    if (category === 'vessel' && !Number.isInteger(quantity)) addIssue('fractional_vessel');
     return quantity;
   }
   const quantity = convertQuantity('amount', amount);
@@ -103,15 +103,15 @@ export function parseMaterialCells(
     const namedUnit = cellUnit ?? findTrailingUnit(header.cost);
     const costUnit = namedUnit && namedUnit !== 'pcs' ? namedUnit : inputUnit;
     const isPerUnit = cellUnit !== undefined || costBasis === 'per_unit';
-    if (!isPerUnit && !costBasis) addProblem('missing_cost_basis');
-    if (isPerUnit && getStockUnit(costUnit) !== unit) addProblem('unit_mismatch', 'cost');
+    if (!isPerUnit && !costBasis) addIssue('missing_cost_basis');
+    if (isPerUnit && getStockUnit(costUnit) !== unit) addIssue('unit_mismatch', 'cost');
     const unitCount = isPerUnit
       ? toDecimal(amount?.value ?? 0)
           .times(UNIT_FACTORS[inputUnit])
           .div(UNIT_FACTORS[costUnit])
       : toDecimal(1);
     const total = roundAmount(unitCount.times(value).times(100));
-    if (total < 0 || total > RANGES.amount.max) addProblem('invalid_number', 'cost');
+    if (total < 0 || total > RANGES.amount.max) addIssue('invalid_number', 'cost');
     return total;
   }
 
@@ -120,7 +120,7 @@ export function parseMaterialCells(
     density &&
     (density.value < RANGES.density.min || density.value > RANGES.density.max)
   )
-    addProblem('invalid_number', 'density');
+    addIssue('invalid_number', 'density');
   const material: ImportedMaterial = {
     name: cells.name,
     category,
@@ -134,5 +134,5 @@ export function parseMaterialCells(
     supplierNote: cells.supplier,
     archived: /^(true|yes)$/i.test(cells.archived),
   };
-  return problems[0] ?? material;
+  return issues[0] ?? material;
 }

@@ -12,9 +12,7 @@ import {
 import { createLedger } from '../../../../dev/testing/ledger';
 
 const resolveRows = (text, choices?, ledger = createLedger()) =>
-  resolveMaterialText(ledger, text, choices).map(
-    ({ material, problem }) => material ?? problem.reason,
-  );
+  resolveMaterialText(ledger, text, choices).map(({ material, issue }) => material ?? issue.reason);
 const importText = (ledger, text, choices?) =>
   ledger.runCommand(
     domain.importMaterials,

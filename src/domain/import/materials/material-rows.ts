@@ -9,7 +9,7 @@ import {
   MATERIAL_FIELDS,
   type MaterialCells,
   type MaterialChoices,
-  type MaterialProblem,
+  type MaterialRowIssue,
   type MaterialRow,
   type MaterialSheet,
 } from './types';
@@ -37,7 +37,7 @@ export function resolveMaterialRows(
     new Set(rows.flatMap(({ cells }) => NUMBER_FIELDS.map((field) => cells[field]))),
     choices,
   );
-  const takenNames = new Map<string, MaterialProblem['reason']>(
+  const takenNames = new Map<string, MaterialRowIssue['reason']>(
     tables.materials.map(({ name }) => [getNameKey(name), 'name_exists']),
   );
   let headingCategory: MaterialCategory | undefined;
@@ -45,10 +45,10 @@ export function resolveMaterialRows(
   return rows.map(({ rowNumber, texts, cells: original }) => {
     const edit = choices.edits?.[rowNumber];
     const cells = typeof edit === 'object' ? edit : original;
-    const skipRow = (reason: MaterialProblem['reason']) => ({
+    const skipRow = (reason: MaterialRowIssue['reason']) => ({
       rowNumber,
       cells,
-      problem: { reason },
+      issue: { reason },
     });
     const fieldTexts = Object.values(cells).filter(Boolean);
     const [firstText = '', secondText] = fieldTexts.length > 0 ? fieldTexts : texts;
@@ -71,7 +71,7 @@ export function resolveMaterialRows(
       { ...cells, name },
       { ...choices, header, headingCategory, readNumber },
     );
-    if ('reason' in result) return { rowNumber, cells, problem: result };
+    if ('reason' in result) return { rowNumber, cells, issue: result };
     takenNames.set(getNameKey(name), 'name_repeated');
     return { rowNumber, cells, material: result };
   });

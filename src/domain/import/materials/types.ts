@@ -57,7 +57,7 @@ export interface ImportedMaterial extends Pick<
   totalCost?: MinorUnits;
 }
 
-export interface MaterialProblem {
+export interface MaterialRowIssue {
   reason:
     | 'heading'
     | 'excluded'
@@ -80,5 +80,5 @@ export interface MaterialRow {
   rowNumber: number;
   cells: MaterialCells;
   material?: ImportedMaterial;
-  problem?: MaterialProblem;
+  issue?: MaterialRowIssue;
 }
